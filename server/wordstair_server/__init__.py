@@ -1,0 +1,1 @@
+"""Wordstair's audio store."""

@@ -1,0 +1,1 @@
+"""Rendering of catalog clips into the database, on demand or in bulk."""

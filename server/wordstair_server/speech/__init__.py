@@ -1,0 +1,1 @@
+"""Text to waveform, word timings and mp3. Nothing here uses the database."""
