@@ -1,27 +1,10 @@
-"""The dev entry: prepares a local database, then serves the API with the Pico voice."""
+"""The dev entry: `python -m dev`."""
 
 from contextlib import suppress
 
-from dev.database_admin import create_database_if_missing
-from dev.dev_settings import load_dev_settings
-from dev.pico_synthesizer import PICO_VOICE
-from wordstair_server.api.app import serve_api
-from wordstair_server.catalog import import_catalog
-from wordstair_server.command_errors import exit_on_expected_error
-from wordstair_server.database import create_database_engine
-from wordstair_server.migration import migrate_database
-
-
-def main() -> None:
-    settings = load_dev_settings()
-    create_database_if_missing(settings.database_url)
-    migrate_database(settings.database_url)
-    engine = create_database_engine(settings.database_url)
-    import_catalog(engine, settings.catalog_path)
-    engine.dispose()
-    serve_api(settings, PICO_VOICE)
-
-
 if __name__ == "__main__":
-    with exit_on_expected_error(), suppress(KeyboardInterrupt):
-        main()
+    with suppress(KeyboardInterrupt):
+        # Imported here because each render process re-imports this module and needs no API.
+        from dev.dev_server import run_dev_server
+
+        run_dev_server()

@@ -30,10 +30,7 @@ class Aligner:
     """Holds one decoder, so an instance is not thread-safe."""
 
     def __init__(self) -> None:
-        # A beam of 0 disables pruning, which would discard words with a guessed pronunciation.
-        self._decoder = Decoder(
-            lm=None, bestpath=False, beam=0.0, wbeam=0.0, pbeam=0.0, loglevel="FATAL"
-        )
+        self._decoder = Decoder(lm=None, bestpath=False, loglevel="FATAL")
 
     def align_phrases(self, phrases: Sequence[str], waveform: Waveform) -> list[TimeRange] | None:
         """Return when each of `phrases` is spoken in `waveform`, or None if alignment fails."""
