@@ -16,6 +16,8 @@ logger = logging.getLogger(__name__)
 
 def create_celery_app(settings: Settings, voice: Voice) -> Celery:
     app = Celery("wordstair", broker=settings.broker_url or f"sqla+{settings.database_url}")
+    if not settings.broker_url:
+        app.conf.broker_transport_options = {"pool_pre_ping": True}
     app.conf.update(
         # A worker that still runs a previous voice must not receive this voice's batches.
         task_default_queue=f"wordstair.{voice.name}",
