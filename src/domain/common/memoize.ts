@@ -1,0 +1,11 @@
+/** Caches the result of `compute` per key, without eviction. */
+export function memoizeByKey<Key, Value>(compute: (key: Key) => Value): (key: Key) => Value {
+  const cache = new Map<Key, Value>();
+  return (key) => {
+    const cachedValue = cache.get(key);
+    if (cachedValue !== undefined) return cachedValue;
+    const value = compute(key);
+    cache.set(key, value);
+    return value;
+  };
+}

@@ -1,0 +1,60 @@
+import type { TextRange } from '../reading/tokenizeText';
+import type { Word } from '../words/word';
+
+export const QUIZ_MODES = ['wt', 'dw', 'blank', 'arrange', 'listen', 'speak'] as const;
+export const DISTRACTOR_COUNT = 3;
+
+export type QuizMode = (typeof QUIZ_MODES)[number];
+
+export interface Choices {
+  options: string[];
+  answerIndex: number;
+}
+
+export interface GapSentence {
+  text: string;
+  gap: TextRange;
+}
+
+export type ChoiceQuestion = Choices & { kind: 'choice'; word: Word } & (
+    { mode: 'wt' | 'dw' | 'listen' } | { mode: 'blank'; sentence: GapSentence }
+  );
+
+export interface TypedQuestion {
+  kind: 'typed';
+  mode: 'blank';
+  word: Word;
+  sentence: GapSentence;
+}
+
+export interface ArrangeQuestion {
+  kind: 'arrange';
+  mode: 'arrange';
+  word: Word;
+  tiles: string[];
+  answerTiles: string[];
+}
+
+export interface SpeakingQuestion {
+  kind: 'speaking';
+  mode: 'speak';
+  word: Word;
+  sentence: string;
+}
+
+export type Question = ChoiceQuestion | TypedQuestion | ArrangeQuestion | SpeakingQuestion;
+
+/** What the learner gave for a question. `unknown` is "I don't know". */
+export type QuizResponse =
+  | { kind: 'choice'; optionIndex: number }
+  | { kind: 'typed'; text: string }
+  | { kind: 'arrange'; tiles: readonly string[] }
+  | { kind: 'speaking'; bestScore: number }
+  | { kind: 'unknown' };
+
+export interface SessionAnswer {
+  wordId: string;
+  /** Null for "I already know this". */
+  response: QuizResponse | null;
+  isCorrect: boolean;
+}

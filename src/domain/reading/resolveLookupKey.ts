@@ -1,0 +1,36 @@
+import { removeDuplicates } from '../common/arrays';
+import { convertToAmericanSpelling } from '../speaking/spellingVariants';
+import { expandContraction } from './contractions';
+
+/** Negative contractions as people type them in chats: "dont", "isnt". */
+const MISSING_APOSTROPHE = /^(do|does|did|is|are|was|were|has|have|had|could|would|should)nt$/;
+
+/**
+ * Resolves `lookupKey` through `findExact`, which reads the lookup index. A key that is not in the
+ * index is tried as a split word or compound, a contraction or possessive, and a British spelling.
+ */
+export function resolveLookupKey(
+  lookupKey: string,
+  findExact: (indexKey: string) => string[],
+): string[] {
+  const resolveParts = (parts: readonly string[]): string[] =>
+    removeDuplicates(parts.flatMap((part) => resolveLookupKey(part, findExact)));
+
+  if (lookupKey.includes('-')) {
+    const parts = lookupKey.split('-');
+    const wholeWordIds = resolveParts([parts.join(''), parts.join(' ')]);
+    return wholeWordIds.length > 0 ? wholeWordIds : resolveParts(parts);
+  }
+
+  const exactWordIds = findExact(lookupKey);
+  if (exactWordIds.length > 0) return exactWordIds;
+  if (lookupKey.endsWith("'s")) return resolveParts([lookupKey.slice(0, -2)]);
+
+  const isPhrase = lookupKey.includes(' ');
+  const [expansion] = isPhrase
+    ? []
+    : expandContraction(lookupKey.replace(MISSING_APOSTROPHE, "$1n't"));
+  return expansion === undefined
+    ? findExact(convertToAmericanSpelling(lookupKey))
+    : removeDuplicates(expansion.split(' ').flatMap(findExact));
+}

@@ -1,0 +1,77 @@
+import { createTimestampAfter } from '../common/dates';
+import {
+  createRecordLists,
+  getRecordId,
+  PROGRESS_TYPES,
+  type RecordLists,
+  type RecordMaps,
+  type RecordType,
+} from '../records/records';
+import { decodeRows, encodeRow } from '../records/rowCodecs';
+import { isArrayOfArrays, parseVersionedJson } from '../records/versionedJson';
+import { isNewerRecord } from './mergeRecords';
+
+export const MAXIMUM_BACKUP_BYTES = 100_000_000;
+
+const BACKUP_FORMAT = 'wordstair-backup';
+const BACKUP_FORMAT_VERSION = 1;
+/** A reset is left out: importing one would delete progress on the importing device. */
+const BACKUP_TYPES: readonly RecordType[] = ['settings', 'articles', ...PROGRESS_TYPES];
+
+export type BackupProblem = 'notBackup' | 'damaged' | 'newerVersion' | 'tooLarge';
+export type BackupOutcome = 'exported' | 'imported' | 'writeFailed' | 'readFailed' | BackupProblem;
+
+export function serializeBackup(records: RecordLists, now: Date): string {
+  const tables = BACKUP_TYPES.map(
+    (type) => [type, records[type].map((record) => encodeRow(type, record))] as const,
+  );
+  return JSON.stringify({
+    format: BACKUP_FORMAT,
+    version: BACKUP_FORMAT_VERSION,
+    exportedAt: now.toISOString(),
+    ...Object.fromEntries(tables),
+  });
+}
+
+/** Returns all records of the backup, or the reason why none can be used. */
+export function parseBackup(text: string): RecordLists | BackupProblem {
+  // `trim` also removes the byte order mark that some editors add.
+  const document = parseVersionedJson(text.trim(), BACKUP_FORMAT_VERSION);
+  if (!text.includes(`"${BACKUP_FORMAT}"`)) return 'notBackup';
+  if (document.problem) return document.problem === 'unreadable' ? 'damaged' : document.problem;
+
+  const getRows = (type: RecordType): unknown[][] | undefined => {
+    const rows = document.fields[type];
+    return BACKUP_TYPES.includes(type) && isArrayOfArrays(rows) ? rows : undefined;
+  };
+  const records = createRecordLists((type) => decodeRows(type, getRows(type) ?? []));
+  const isComplete = BACKUP_TYPES.every((type) => records[type].length === getRows(type)?.length);
+  return isComplete ? records : 'damaged';
+}
+
+/**
+ * Selects the backup records that win the sync merge, plus deleted articles. Restored progress and
+ * undeleted articles get a new `updatedAt`, so that an earlier reset or tombstone does not drop them.
+ */
+export function selectRestoredRecords(
+  local: RecordMaps,
+  backup: RecordLists,
+  now: Date,
+): RecordLists {
+  const updatedAt = now.toISOString();
+  const restored = createRecordLists((type) =>
+    backup[type]
+      .filter((record) => isNewerRecord(type, record, local[type].get(getRecordId(record))))
+      .map((record) => (PROGRESS_TYPES.includes(type) ? { ...record, updatedAt } : record)),
+  );
+  const undeletedArticles = backup.articles.flatMap((article) => {
+    const localArticle = local.articles.get(article.id);
+    return localArticle?.isDeleted
+      ? [{ ...article, updatedAt: createTimestampAfter(localArticle.updatedAt, now) }]
+      : [];
+  });
+  return {
+    ...restored,
+    articles: [...restored.articles, ...undeletedArticles].filter((article) => !article.isDeleted),
+  };
+}

@@ -1,0 +1,61 @@
+import { compareStrings } from '../common/arrays';
+import type { DailyStat } from '../progress/dailyStat';
+import { getResetAt } from '../records/progressReset';
+import {
+  type AnyRecord,
+  createRecordLists,
+  getRecordId,
+  PROGRESS_TYPES,
+  type RecordByType,
+  type RecordLists,
+  type RecordMaps,
+  type RecordType,
+} from '../records/records';
+import { encodeRow } from '../records/rowCodecs';
+
+type Comparator<Item> = (first: Item, second: Item) => number;
+
+function countEvents(stat: DailyStat): number {
+  return stat.answers + stat.speakingAttempts;
+}
+
+/** Rules that come before last-write-wins. */
+const PRIMARY_COMPARATORS: { [Type in RecordType]?: Comparator<RecordByType[Type]> } = {
+  cards: (first, second) => compareStrings(first.lastReviewedAt ?? '', second.lastReviewedAt ?? ''),
+  // One device's counts only grow, so an old backup cannot lower them.
+  dailyStats: (first, second) => countEvents(first) - countEvents(second),
+};
+
+/** A total order, so every device picks the same version even when the timestamps are equal. */
+export function isNewerRecord<Type extends RecordType>(
+  type: Type,
+  candidate: RecordByType[Type],
+  current: RecordByType[Type] | undefined,
+): boolean {
+  if (current === undefined) return true;
+  if (candidate === current) return false;
+  const order =
+    (PRIMARY_COMPARATORS[type]?.(candidate, current) ?? 0) ||
+    compareStrings(candidate.updatedAt, current.updatedAt) ||
+    compareStrings(
+      JSON.stringify(encodeRow(type, candidate)),
+      JSON.stringify(encodeRow(type, current)),
+    );
+  return order > 0;
+}
+
+export function isDroppedByReset(type: RecordType, record: AnyRecord, resetAt: string): boolean {
+  return record.updatedAt < resetAt && PROGRESS_TYPES.includes(type);
+}
+
+/** Selects the records of `incoming` that win over `local` and that no reset on either side drops. */
+export function selectWinningRecords(local: RecordMaps, incoming: RecordLists): RecordLists {
+  const resetAt = getResetAt([...local.resets.values(), ...incoming.resets]);
+  return createRecordLists((type) =>
+    incoming[type].filter(
+      (record) =>
+        !isDroppedByReset(type, record, resetAt) &&
+        isNewerRecord(type, record, local[type].get(getRecordId(record))),
+    ),
+  );
+}
