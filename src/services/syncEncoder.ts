@@ -1,0 +1,62 @@
+import type { RecordMaps } from '../domain/records/records';
+import { type KeyedChunk, listArticleChunks, listRequiredChunks } from '../domain/sync/syncChunks';
+import { encodeSyncValue } from '../domain/sync/syncValue';
+import type { SyncValues } from './syncStore';
+
+/** iCloud holds 1,048,576 bytes and 1,024 keys. The margin covers a push that is half applied. */
+const BYTE_BUDGET = 1_000_000;
+const MAXIMUM_ARTICLE_COUNT = 900;
+
+export interface SyncPayload {
+  values: SyncValues;
+  omittedArticleCount: number;
+}
+
+function haveSameRecords(first: KeyedChunk, second: KeyedChunk): boolean {
+  const firstRecords = first.records[first.type];
+  const secondRecords = second.records[second.type];
+  return (
+    firstRecords.length === secondRecords.length &&
+    firstRecords.every((record, index) => record === secondRecords[index])
+  );
+}
+
+/** Lets the interface respond between two steps of a long computation. */
+export function yieldToEventLoop(): Promise<void> {
+  return new Promise((resolve) => setTimeout(resolve, 0));
+}
+
+/** Returns a function that encodes records for the cloud. It compresses only changed chunks. */
+export function createSyncEncoder(): (records: RecordMaps) => Promise<SyncPayload> {
+  const encodedByKey = new Map<string, { chunk: KeyedChunk; value: string }>();
+
+  async function encodeChunk(chunk: KeyedChunk): Promise<string> {
+    const encoded = encodedByKey.get(chunk.key);
+    if (encoded && haveSameRecords(encoded.chunk, chunk)) return encoded.value;
+    await yieldToEventLoop();
+    const value = encodeSyncValue(chunk);
+    encodedByKey.set(chunk.key, { chunk, value });
+    return value;
+  }
+
+  return async (records) => {
+    const values: Record<string, string> = {};
+    let byteCount = 0;
+    for (const chunk of listRequiredChunks(records)) {
+      const value = await encodeChunk(chunk);
+      values[chunk.key] = value;
+      byteCount += chunk.key.length + value.length;
+    }
+
+    const articleChunks = listArticleChunks(records);
+    for (const [index, chunk] of articleChunks.entries()) {
+      const value = await encodeChunk(chunk);
+      byteCount += chunk.key.length + value.length;
+      if (byteCount > BYTE_BUDGET || index === MAXIMUM_ARTICLE_COUNT) {
+        return { values, omittedArticleCount: articleChunks.length - index };
+      }
+      values[chunk.key] = value;
+    }
+    return { values, omittedArticleCount: 0 };
+  };
+}
