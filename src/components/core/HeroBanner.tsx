@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import type { Level } from '../../domain/words/level';
+import { spacing } from '../../theme';
+import { LevelChart } from './LevelChart';
+import { Column } from './Stack';
+import { ThemedText } from './ThemedText';
+
+interface HeroBannerProps {
+  title: string;
+  subtitle: string;
+  titleSize?: 'title' | 'headword';
+  reachedLevel?: Level;
+}
+
+/** The level chart above a large title, for the gradient header. */
+export function HeroBanner({
+  title,
+  subtitle,
+  titleSize = 'title',
+  reachedLevel,
+}: HeroBannerProps): ReactElement {
+  return (
+    <Column gap="md" style={styles.banner}>
+      <LevelChart reachedLevel={reachedLevel} />
+      <Column gap="xs">
+        <ThemedText role="heading" size={titleSize} weight="bold" color="onGradient">
+          {title}
+        </ThemedText>
+        <ThemedText color="onGradient">{subtitle}</ThemedText>
+      </Column>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: { paddingHorizontal: spacing.xs, paddingBottom: spacing.sm },
+});

@@ -1,0 +1,36 @@
+import { useLingui } from '@lingui/react/macro';
+import type { ReactElement } from 'react';
+
+import { Caption } from '../core/Caption';
+import { IconButton } from '../core/IconButton';
+import { ProgressBar } from '../core/ProgressBar';
+import { Column } from '../core/Stack';
+
+interface QuizToolbarProps {
+  questionIndex: number;
+  answerCount: number;
+  questionCount: number;
+  onClose: () => void;
+}
+
+export function QuizToolbar({
+  questionIndex,
+  answerCount,
+  questionCount,
+  onClose,
+}: QuizToolbarProps): ReactElement {
+  const { t } = useLingui();
+  const questionNumber = questionIndex + 1;
+  return (
+    <>
+      <IconButton icon="close" label={t`Close`} onPress={onClose} />
+      <Column isFlexible>
+        <ProgressBar
+          ratio={answerCount / questionCount}
+          label={t`Question ${questionNumber} of ${questionCount}`}
+        />
+      </Column>
+      <Caption weight="semibold">{`${questionNumber}/${questionCount}`}</Caption>
+    </>
+  );
+}

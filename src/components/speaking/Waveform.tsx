@@ -1,0 +1,36 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { radii, spacing, useColors } from '../../theme';
+
+const BAR_COUNT = 31;
+const BAR_WIDTH = 5;
+const MAXIMUM_HEIGHT = 60;
+
+/** Draws the latest microphone `levels`, each from 0 to 1, with the newest on the right. */
+export function Waveform({ levels }: { levels: readonly number[] }): ReactElement {
+  const colors = useColors();
+  return (
+    <View aria-hidden style={styles.waveform}>
+      {Array.from({ length: BAR_COUNT }, (_, barIndex) => {
+        const level = levels[levels.length - BAR_COUNT + barIndex];
+        const height = BAR_WIDTH + (level ?? 0) * (MAXIMUM_HEIGHT - BAR_WIDTH);
+        return (
+          <View
+            key={barIndex}
+            testID={level === undefined ? undefined : 'waveform-level'}
+            style={[
+              styles.bar,
+              { height, backgroundColor: level === undefined ? colors.border : colors.accent },
+            ]}
+          />
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  waveform: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, height: MAXIMUM_HEIGHT },
+  bar: { width: BAR_WIDTH, borderRadius: radii.pill },
+});

@@ -1,0 +1,11 @@
+import { createContext, use } from 'react';
+
+import type { AppStores } from '../store/appStores';
+
+export const AppStoresContext = createContext<AppStores | null>(null);
+
+export function useAppStores(): AppStores {
+  const stores = use(AppStoresContext);
+  if (!stores) throw new Error('useAppStores was called outside AppStoresContext');
+  return stores;
+}
