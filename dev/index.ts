@@ -1,0 +1,7 @@
+import '../src/platform/intlPolyfills';
+
+import { registerRootComponent } from 'expo';
+
+import { DevApp } from './DevApp';
+
+registerRootComponent(DevApp);
