@@ -6,7 +6,8 @@ from typing import Annotated
 
 import typer
 
-from wordstair_server.api.app import generate_openapi_json, serve_api
+from wordstair_server.api.app import generate_openapi_json
+from wordstair_server.api.server import serve_api
 from wordstair_server.catalog import import_catalog
 from wordstair_server.command_errors import exit_on_expected_error
 from wordstair_server.database import create_database_engine

@@ -27,10 +27,7 @@ class ThreadRenderPool:
 
     def __init__(self, engine, voice):
         self.voice = voice
-        self._engine = engine
-
-    async def load_voice(self):
-        """Each render loads its own renderer, because renderers are not thread-safe."""
+        self._renderer = ClipRenderer(engine, voice)
 
     async def render_clip(self, audio_key):
-        await asyncio.to_thread(ClipRenderer(self._engine, self.voice).render_clip, audio_key)
+        await asyncio.to_thread(self._renderer.render_clip, audio_key)

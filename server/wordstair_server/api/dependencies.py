@@ -10,12 +10,12 @@ from wordstair_server.api.clip_store import ClipStore
 
 
 async def get_session(request: Request) -> AsyncIterator[AsyncSession]:
-    async with AsyncSession(request.state.engine) as session:
+    async with AsyncSession(request.app.state.engine) as session:
         yield session
 
 
 async def get_clip_store(request: Request) -> ClipStore:
-    clip_store: ClipStore = request.state.clip_store
+    clip_store: ClipStore = request.app.state.clip_store
     return clip_store
 
 

@@ -18,8 +18,6 @@ from wordstair_server.speech.synthesizer import Voice
 class RenderPool(Protocol):
     voice: Voice
 
-    async def load_voice(self) -> None: ...
-
     async def render_clip(self, audio_key: str) -> None: ...
 
 
