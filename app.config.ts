@@ -9,7 +9,9 @@ const DARK_BRAND_COLOR = '#0A5F33';
 
 const audioBaseUrl = process.env.EXPO_PUBLIC_AUDIO_BASE_URL ?? '';
 const buildProfile = process.env.EAS_BUILD_PROFILE;
-const isReleaseBuild = buildProfile ? buildProfile !== 'development' : process.env.NODE_ENV === 'production';
+const isReleaseBuild = buildProfile
+  ? buildProfile !== 'development'
+  : process.env.NODE_ENV === 'production';
 
 // A release build blocks cleartext HTTP, and would silently use the device voice for every clip.
 if (isReleaseBuild && !audioBaseUrl.startsWith('https://')) {

@@ -22,8 +22,8 @@ function createProfile({ learner }: Scenario, wordBank: WordBank, now: Date): Le
       lastSessionAt,
     };
   }
-  const wordIds = wordBank.listWordIds({}).filter((_, index) => index < 4800 && index % 24 === 0);
-  return { wordIds, dayCount: 45, answerCount: 2000, attemptCount: 120, lastSessionAt };
+  const wordIds = wordBank.listWordIds({}).filter((_, index) => index < 4800 && index % 16 === 0);
+  return { wordIds, dayCount: 45, answerCount: 1700, attemptCount: 120, lastSessionAt };
 }
 
 async function seedLearner(

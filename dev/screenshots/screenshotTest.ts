@@ -59,9 +59,13 @@ async function createDriver(
 }
 
 export const test = baseTest.extend<{ driver: ScreenDriver }>({
-  driver: async ({ page, locale = 'en' }, provideFixture, { project }) => {
+  driver: async ({ page, locale }, provideFixture, { project }) => {
     await provideFixture(
-      await createDriver(page, locale, path.join(PROJECT_DIRECTORY, 'screenshots', project.name)),
+      await createDriver(
+        page,
+        locale ?? 'en',
+        path.join(PROJECT_DIRECTORY, 'screenshots', project.name),
+      ),
     );
   },
 });

@@ -72,6 +72,7 @@ export const darkColors: Colors = {
 
 /** Returns the hex colour `name` at 12% over the surface, as an opaque hex colour. */
 export function getTint(colors: Colors, name: ColorName): string {
+  if (name === 'primaryText') return colors.primaryTint;
   const channels = [1, 3, 5].map((offset) => {
     const readChannel = (hexColor: string): number =>
       parseInt(hexColor.slice(offset, offset + 2), 16);

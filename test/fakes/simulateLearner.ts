@@ -12,6 +12,7 @@ import type { WordBank } from '../../src/domain/words/wordBank';
 import { createSeededRandom } from './seededRandom';
 
 const CORRECT_RATIO = 0.85;
+const DUE_SAMPLE_SIZE = 8;
 const MAXIMUM_ANSWER_GAP_MS = 10_000;
 
 export interface LearnerProfile {
@@ -52,6 +53,14 @@ export function simulateLearner(wordBank: WordBank, profile: LearnerProfile): Si
     );
   const pickStudiedWordId = (): string => getItemAt(wordIds, pickRandomIndex(cards.size, random));
   const deviceId = createUuid();
+
+  /** Approximates the due queue with the most overdue of a few random cards. */
+  function pickDueWordId(): string {
+    const getDueAt = (wordId: string): string => cards.get(wordId)?.dueAt ?? '';
+    return Array.from({ length: DUE_SAMPLE_SIZE }, pickStudiedWordId).reduce(
+      (earliestId, wordId) => (getDueAt(wordId) < getDueAt(earliestId) ? wordId : earliestId),
+    );
+  }
 
   function advanceClock(stat: DailyStat): string {
     now = new Date(now.getTime() + pickRandomIndex(MAXIMUM_ANSWER_GAP_MS, random));
@@ -106,7 +115,7 @@ export function simulateLearner(wordBank: WordBank, profile: LearnerProfile): Si
     const completedRatio = (dayNumber - lag) / dayCount;
     while (cards.size < wordIds.length * completedRatio)
       answerWord(getItemAt(wordIds, cards.size), stat);
-    while (answers.length < answerCount * completedRatio) answerWord(pickStudiedWordId(), stat);
+    while (answers.length < answerCount * completedRatio) answerWord(pickDueWordId(), stat);
     while (attempts.length < attemptCount * completedRatio) speakExample(stat);
     dailyStats.push(stat);
   }

@@ -20,12 +20,10 @@ function createSentenceFrame(sentence: string, entry: WordEntry): string {
 
 function findRepeatedTexts(fieldTexts: readonly FieldText[], maximumCount: number): Fault[] {
   return [...groupItems(fieldTexts, ({ text }) => text.toLowerCase()).values()].flatMap((group) =>
-    group
-      .slice(maximumCount)
-      .map(({ text, ...location }) => ({
-        ...location,
-        message: `"${text}" occurs ${group.length} times, expected at most ${maximumCount}`,
-      })),
+    group.slice(maximumCount).map(({ text, ...location }) => ({
+      ...location,
+      message: `"${text}" occurs ${group.length} times, expected at most ${maximumCount}`,
+    })),
   );
 }
 

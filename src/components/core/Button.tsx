@@ -63,6 +63,7 @@ export function Button({
 
 const styles = StyleSheet.create({
   button: {
+    minWidth: 88,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,

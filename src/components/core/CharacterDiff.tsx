@@ -14,7 +14,9 @@ interface DiffSegment {
 
 function mergeCharacters(diff: readonly DiffCharacter[]): DiffSegment[] {
   const segments: DiffSegment[] = [];
-  for (const { char, status } of diff) {
+  for (const { char, status: characterStatus } of diff) {
+    // An underlined space would look like part of the word before it.
+    const status = char === ' ' ? 'match' : characterStatus;
     const lastSegment = segments.at(-1);
     if (lastSegment?.status === status) lastSegment.text += char;
     else segments.push({ text: char, status });

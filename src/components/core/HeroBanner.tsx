@@ -12,6 +12,8 @@ interface HeroBannerProps {
   subtitle: string;
   titleSize?: 'title' | 'headword';
   reachedLevel?: Level;
+  /** Lets the tall bars rise beside a back button that has no title next to it. */
+  isRaised?: boolean;
 }
 
 /** The level chart above a large title, for the gradient header. */
@@ -20,9 +22,10 @@ export function HeroBanner({
   subtitle,
   titleSize = 'title',
   reachedLevel,
+  isRaised = false,
 }: HeroBannerProps): ReactElement {
   return (
-    <Column gap="md" style={styles.banner}>
+    <Column gap="md" style={[styles.banner, isRaised && styles.raised]}>
       <LevelChart reachedLevel={reachedLevel} />
       <Column gap="xs">
         <ThemedText role="heading" size={titleSize} weight="bold" color="onGradient">
@@ -35,5 +38,6 @@ export function HeroBanner({
 }
 
 const styles = StyleSheet.create({
-  banner: { paddingHorizontal: spacing.xs, paddingBottom: spacing.sm },
+  banner: { paddingBottom: spacing.sm },
+  raised: { marginTop: -spacing.xxl, pointerEvents: 'box-none' },
 });

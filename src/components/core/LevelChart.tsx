@@ -43,7 +43,7 @@ export function LevelChart({ reachedLevel = 'C2' }: { reachedLevel?: Level }): R
 }
 
 const styles = StyleSheet.create({
-  chart: { flexDirection: 'row', alignItems: 'flex-end', gap: 6 },
+  chart: { flexDirection: 'row', alignItems: 'flex-end', gap: 6, pointerEvents: 'none' },
   bar: {
     flex: 1,
     alignItems: 'center',

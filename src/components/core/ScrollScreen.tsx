@@ -8,27 +8,36 @@ import { Footer } from './Footer';
 import { Column } from './Stack';
 
 interface ScrollScreenProps {
-  /** A `GradientHeader`. It scrolls with the content, which matters on a small screen. */
   header: ReactNode;
+  /** By default the header scrolls with the content, because a tall one would fill a small screen. */
+  isHeaderPinned?: boolean;
   children: ReactNode;
   footer?: ReactNode;
 }
 
-export function ScrollScreen({ header, children, footer }: ScrollScreenProps): ReactElement {
+export function ScrollScreen({
+  header,
+  isHeaderPinned = false,
+  children,
+  footer,
+}: ScrollScreenProps): ReactElement {
   const insets = useSafeAreaInsets();
   const [isScrolled, setIsScrolled] = useState(false);
   return (
     <Column isFlexible>
+      {isHeaderPinned && header}
       <ScrollView
         scrollEventThrottle={32}
         onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > spacing.sm)}
       >
-        {header}
+        {!isHeaderPinned && header}
         <View style={[styles.content, !footer && { paddingBottom: insets.bottom + spacing.lg }]}>
           {children}
         </View>
       </ScrollView>
-      {isScrolled && <BrandGradient style={[styles.statusBarBackground, { height: insets.top }]} />}
+      {isScrolled && !isHeaderPinned && (
+        <BrandGradient style={[styles.statusBarBackground, { height: insets.top }]} />
+      )}
       {footer && <Footer>{footer}</Footer>}
     </Column>
   );

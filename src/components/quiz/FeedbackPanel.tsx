@@ -7,9 +7,8 @@ import { radii, spacing, useColors } from '../../theme';
 import { Button } from '../core/Button';
 import { Caption } from '../core/Caption';
 import { Footer } from '../core/Footer';
-import { IconButton } from '../core/IconButton';
 import { ResultIcon } from '../core/ResultIcon';
-import { Column, Row } from '../core/Stack';
+import { Row } from '../core/Stack';
 import { ThemedText } from '../core/ThemedText';
 import { useAnimatedRatio } from '../core/useAnimatedRatio';
 import { useAnnouncement } from '../core/useAnnouncement';
@@ -71,15 +70,16 @@ export function FeedbackPanel({
       </ScrollView>
       <DoubleTapGuard>
         <Footer>
-          <Row>
-            {onUndo && <IconButton icon="arrow-undo" label={t`Undo`} onPress={onUndo} />}
-            <Column isFlexible>
-              <Button
-                variant={isCorrect ? 'primary' : 'destructive'}
-                label={t`Continue`}
-                onPress={onContinue}
-              />
-            </Column>
+          <Row isWrapping gap="none" justify="center">
+            {onUndo && (
+              <Button variant="plain" icon="arrow-undo" label={t`Undo`} onPress={onUndo} />
+            )}
+            <Button
+              isFlexible
+              variant={isCorrect ? 'primary' : 'destructive'}
+              label={t`Continue`}
+              onPress={onContinue}
+            />
           </Row>
         </Footer>
       </DoubleTapGuard>

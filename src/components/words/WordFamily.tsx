@@ -4,7 +4,6 @@ import type { ReactElement } from 'react';
 import { isWordLocked } from '../../domain/entitlement/entitlement';
 import type { Word } from '../../domain/words/word';
 import { joinDetails } from '../../i18n/joinDetails';
-import { PART_OF_SPEECH_NAMES } from '../../i18n/labels';
 import { LevelBadge } from '../core/Badge';
 import { Caption } from '../core/Caption';
 import { Chip } from '../core/Chip';
@@ -24,13 +23,12 @@ export function WordFamily({ members, isUnlocked, onOpenWord }: WordFamilyProps)
       <Caption role="heading" weight="semibold">{t`Word family`}</Caption>
       <Row isWrapping>
         {members.map((member) => {
-          const text = joinDetails(member.headword, t(PART_OF_SPEECH_NAMES[member.pos]));
           const isLocked = isWordLocked(member, isUnlocked);
           return (
             <Chip
               key={member.id}
-              text={text}
-              label={joinDetails(text, isLocked && t`Locked`)}
+              text={member.headword}
+              label={joinDetails(member.headword, isLocked && t`Locked`)}
               trailing={
                 isLocked ? (
                   <Icon name="lock-closed" size="small" />

@@ -5,21 +5,20 @@ export type AlignmentStep =
   | { operation: 'delete'; expected: string; actual: null }
   | { operation: 'insert'; expected: null; actual: string };
 
-type Sequence = ArrayLike<string>;
-
-/** Cell [i][j] is the Levenshtein distance between the first i expected and j actual items. */
-function buildDistanceMatrix(expected: Sequence, actual: Sequence): number[][] {
+/** Cell [i][j] is the Levenshtein distance between the last i expected and the last j actual items. */
+function buildDistanceMatrix(expected: ArrayLike<string>, actual: ArrayLike<string>): number[][] {
   let previousRow = Array.from({ length: actual.length + 1 }, (_, index) => index);
   const matrix = [previousRow];
-  for (let rowIndex = 0; rowIndex < expected.length; rowIndex += 1) {
-    const row = [rowIndex + 1];
-    for (let columnIndex = 0; columnIndex < actual.length; columnIndex += 1) {
-      const substitutionCost = expected[rowIndex] === actual[columnIndex] ? 0 : 1;
+  for (let expectedCount = 1; expectedCount <= expected.length; expectedCount += 1) {
+    const row = [expectedCount];
+    for (let actualCount = 1; actualCount <= actual.length; actualCount += 1) {
+      const isMatch =
+        expected[expected.length - expectedCount] === actual[actual.length - actualCount];
       row.push(
         Math.min(
-          getItemAt(previousRow, columnIndex) + substitutionCost,
-          getItemAt(previousRow, columnIndex + 1) + 1,
-          getItemAt(row, columnIndex) + 1,
+          getItemAt(previousRow, actualCount - 1) + (isMatch ? 0 : 1),
+          getItemAt(previousRow, actualCount) + 1,
+          getItemAt(row, actualCount - 1) + 1,
         ),
       );
     }
@@ -29,7 +28,7 @@ function buildDistanceMatrix(expected: Sequence, actual: Sequence): number[][] {
   return matrix;
 }
 
-export function calculateEditDistance(expected: Sequence, actual: Sequence): number {
+export function calculateEditDistance(expected: string, actual: string): number {
   return getItemAt(
     getItemAt(buildDistanceMatrix(expected, actual), expected.length),
     actual.length,
@@ -41,52 +40,44 @@ export function calculateSimilarity(expected: string, actual: string): number {
   return 1 - calculateEditDistance(expected, actual) / Math.max(expected.length, actual.length, 1);
 }
 
-/** Returns a shortest edit script from `expected` to `actual`. Items match when their keys do. */
+/** Returns a shortest edit script from `expectedItems` to `actualItems`. Items match when their keys do. */
 export function alignSequences(
-  expected: readonly string[],
-  actual: readonly string[],
+  expectedItems: readonly string[],
+  actualItems: readonly string[],
   getKey: (item: string) => string = (item) => item,
 ): AlignmentStep[] {
-  const matrix = buildDistanceMatrix(expected.map(getKey), actual.map(getKey));
-  const getDistance = (rowIndex: number, columnIndex: number): number =>
-    matrix[rowIndex]?.[columnIndex] ?? Infinity;
+  const matrix = buildDistanceMatrix(expectedItems.map(getKey), actualItems.map(getKey));
+  let expectedIndex = 0;
+  let actualIndex = 0;
 
-  /** Lists the steps that reach a cell at its minimum distance. */
-  function listOptimalSteps(rowIndex: number, columnIndex: number): AlignmentStep[] {
-    const distance = getDistance(rowIndex, columnIndex);
-    const expectedItem = expected[rowIndex - 1];
-    const actualItem = actual[columnIndex - 1];
-    const steps: AlignmentStep[] = [];
-    if (expectedItem !== undefined && actualItem !== undefined) {
-      const pair = { expected: expectedItem, actual: actualItem };
-      if (getKey(expectedItem) === getKey(actualItem)) {
-        steps.push({ operation: 'match', ...pair });
-      } else if (getDistance(rowIndex - 1, columnIndex - 1) < distance) {
-        steps.push({ operation: 'substitute', ...pair });
-      }
-    }
-    if (expectedItem !== undefined && getDistance(rowIndex - 1, columnIndex) < distance) {
-      steps.push({ operation: 'delete', expected: expectedItem, actual: null });
-    }
-    if (actualItem !== undefined && getDistance(rowIndex, columnIndex - 1) < distance) {
-      steps.push({ operation: 'insert', expected: null, actual: actualItem });
-    }
-    return steps;
+  function getRemainingDistance(expectedOffset: number, actualOffset: number): number {
+    return getItemAt(
+      getItemAt(matrix, expectedItems.length - expectedIndex - expectedOffset),
+      actualItems.length - actualIndex - actualOffset,
+    );
   }
 
-  const reversedSteps: AlignmentStep[] = [];
-  let rowIndex = expected.length;
-  let columnIndex = actual.length;
-  while (rowIndex > 0 || columnIndex > 0) {
-    const candidates = listOptimalSteps(rowIndex, columnIndex);
-    // Repeating the previous operation keeps a missing or extra word in one run.
-    const previousOperation = reversedSteps.at(-1)?.operation;
-    const step =
-      candidates.find(({ operation }) => operation === previousOperation) ??
-      getItemAt(candidates, 0);
-    reversedSteps.push(step);
-    if (step.expected !== null) rowIndex -= 1;
-    if (step.actual !== null) columnIndex -= 1;
+  function chooseStep(): AlignmentStep {
+    const expected = expectedItems[expectedIndex];
+    const actual = actualItems[actualIndex];
+    if (expected === undefined)
+      return { operation: 'insert', expected: null, actual: getItemAt(actualItems, actualIndex) };
+    if (actual === undefined) return { operation: 'delete', expected, actual: null };
+    if (getKey(expected) === getKey(actual)) return { operation: 'match', expected, actual };
+
+    const distance = getRemainingDistance(0, 0);
+    if (getRemainingDistance(1, 1) < distance) return { operation: 'substitute', expected, actual };
+    if (getRemainingDistance(1, 0) < distance)
+      return { operation: 'delete', expected, actual: null };
+    return { operation: 'insert', expected: null, actual };
   }
-  return reversedSteps.reverse();
+
+  const steps: AlignmentStep[] = [];
+  while (expectedIndex < expectedItems.length || actualIndex < actualItems.length) {
+    const step = chooseStep();
+    steps.push(step);
+    if (step.expected !== null) expectedIndex += 1;
+    if (step.actual !== null) actualIndex += 1;
+  }
+  return steps;
 }

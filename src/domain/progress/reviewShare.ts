@@ -1,3 +1,5 @@
+import { SESSION_CARD_COUNT } from '../review/studyQueue';
+
 const MINIMUM_DAILY_REVIEW_COUNT = 50;
 const REVIEWS_PER_GOAL_WORD = 5;
 
@@ -15,5 +17,6 @@ export function calculateReviewShare({
 }: ReviewLoad): number | null {
   const dailyReviewCount = Math.max(MINIMUM_DAILY_REVIEW_COUNT, dailyGoal * REVIEWS_PER_GOAL_WORD);
   const remainingCount = Math.max(0, dailyReviewCount - reviewedTodayCount);
-  return dueCount > remainingCount ? remainingCount : null;
+  // An excess of one session or less is not worth postponing.
+  return dueCount > remainingCount + SESSION_CARD_COUNT ? remainingCount : null;
 }

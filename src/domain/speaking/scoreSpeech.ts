@@ -1,6 +1,6 @@
 import { calculateSimilarity } from '../common/alignSequences';
 import { type DiffCharacter, diffCharacters } from '../common/diffCharacters';
-import { alignSpokenWords } from './alignSpokenWords';
+import { pairSpokenWords, type WordPair } from './pairSpokenWords';
 
 const LETTER_OR_DIGIT = /[\p{L}\p{N}]/u;
 
@@ -11,23 +11,28 @@ export interface SpeechScore {
 }
 
 function joinWords(words: readonly (string | null)[]): string {
-  return words.filter((word) => word !== null).join(' ');
+  return words
+    .filter((word) => word !== null)
+    .join(' ')
+    .replaceAll("'", '');
+}
+
+/** Diffs word by word, so that a letter of one word is never matched with another word. */
+function diffWordPairs(pairs: readonly WordPair[]): DiffCharacter[] {
+  return pairs
+    .flatMap(({ expected, recognized }) =>
+      diffCharacters(expected ? ` ${expected}` : '', recognized ? ` ${recognized}` : ''),
+    )
+    .slice(1);
 }
 
 /** Scores 100 × (1 − Levenshtein distance / longer length) on the normalized texts. */
 export function scoreSpeech(targetText: string, recognizedText: string): SpeechScore {
-  const steps = alignSpokenWords(targetText, recognizedText);
-  const target = joinWords(steps.map((step) => step.expected));
-  const recognized = joinWords(
-    steps.map((step) => (step.operation === 'match' ? step.expected : step.actual)),
+  const pairs = pairSpokenWords(targetText, recognizedText);
+  const similarity = calculateSimilarity(
+    joinWords(pairs.map((pair) => pair.expected)),
+    joinWords(pairs.map((pair) => pair.recognized)),
   );
   const hasWords = LETTER_OR_DIGIT.test(targetText) && LETTER_OR_DIGIT.test(recognizedText);
-  const similarity = calculateSimilarity(
-    target.replaceAll("'", ''),
-    recognized.replaceAll("'", ''),
-  );
-  return {
-    score: hasWords ? Math.round(100 * similarity) : 0,
-    diff: diffCharacters(target, recognized),
-  };
+  return { score: hasWords ? Math.round(100 * similarity) : 0, diff: diffWordPairs(pairs) };
 }

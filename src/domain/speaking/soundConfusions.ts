@@ -42,3 +42,16 @@ export function findSoundConfusion(
   );
   return substitution?.confusion ?? null;
 }
+
+/** Spelling shows consonants reliably, so it finds every confusion except those of vowels. */
+export function findSpellingConfusion(
+  expectedWord: string,
+  recognizedWord: string,
+): SoundConfusion | null {
+  const transcribeConsonants = (word: string): string =>
+    word.replaceAll('th', 'θ').replaceAll('sh', 'ʃ').replaceAll('ch', 'tʃ');
+  return findSoundConfusion(
+    transcribeConsonants(expectedWord),
+    transcribeConsonants(recognizedWord),
+  );
+}

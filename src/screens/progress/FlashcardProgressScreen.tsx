@@ -41,6 +41,7 @@ export function FlashcardProgressScreen({
 
   return (
     <ScrollScreen
+      isHeaderPinned
       header={<GradientHeader title={t`Flashcard Progress`} onBack={navigation.goBack} />}
     >
       <Card>

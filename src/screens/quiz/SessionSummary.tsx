@@ -13,7 +13,7 @@ import { ScoreSummary } from '../../components/quiz/ScoreSummary';
 import { compareStrings } from '../../domain/common/arrays';
 import type { SessionAnswer } from '../../domain/quiz/question';
 import { calculateDueDelay } from '../../domain/review/dueTime';
-import { isScheduled } from '../../domain/review/reviewCard';
+import { isScheduled, MAXIMUM_INTERVAL_DAYS } from '../../domain/review/reviewCard';
 import { useActivity } from '../../hooks/useActivity';
 import { useNow } from '../../hooks/useNow';
 import { useRecords, useSetting } from '../../hooks/useRecords';
@@ -81,7 +81,11 @@ export function SessionSummary({ answers, onDone, onPractice }: SessionSummaryPr
               key={card.wordId}
               wordId={card.wordId}
               leading={<ResultIcon isCorrect={!missedWordIds.includes(card.wordId)} />}
-              trailing={<Caption maxFontSizeMultiplier={1.3}>{dueTime}</Caption>}
+              trailing={
+                <Caption maxFontSizeMultiplier={1.3}>
+                  {card.intervalDays === MAXIMUM_INTERVAL_DAYS ? t`Mastered` : dueTime}
+                </Caption>
+              }
               statusLabel={t`Review ${dueTime}`}
             />
           );

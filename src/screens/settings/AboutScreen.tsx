@@ -32,7 +32,7 @@ export function AboutScreen({ navigation }: RootScreenProps<'About'>): ReactElem
     <ScrollScreen
       header={
         <GradientHeader onBack={navigation.goBack}>
-          <HeroBanner title="Wordstair" subtitle={t`Version ${appVersion}`} />
+          <HeroBanner isRaised title="Wordstair" subtitle={t`Version ${appVersion}`} />
         </GradientHeader>
       }
     >

@@ -32,7 +32,10 @@ export function SettingsScreen({ navigation }: RootScreenProps<'Settings'>): Rea
   }
 
   return (
-    <ScrollScreen header={<GradientHeader title={t`Settings`} onBack={navigation.goBack} />}>
+    <ScrollScreen
+      isHeaderPinned
+      header={<GradientHeader title={t`Settings`} onBack={navigation.goBack} />}
+    >
       <SectionHeading title={t`Language`} />
       <LanguageSettings />
       <SectionHeading title={t`Study`} />

@@ -2,7 +2,6 @@ import { useLingui } from '@lingui/react/macro';
 import type { ReactElement } from 'react';
 
 import { Button } from '../../components/core/Button';
-import { Confetti } from '../../components/core/Confetti';
 import { GradientHeader } from '../../components/core/GradientHeader';
 import { HeroBanner } from '../../components/core/HeroBanner';
 import { ScrollScreen } from '../../components/core/ScrollScreen';
@@ -50,6 +49,7 @@ export function UnlockScreen({ navigation }: RootScreenProps<'Unlock'>): ReactEl
       header={
         <GradientHeader onBack={navigation.goBack}>
           <HeroBanner
+            isRaised
             title={isUnlocked ? t`Every step is open` : t`Unlock every step`}
             subtitle={
               isUnlocked
@@ -57,7 +57,6 @@ export function UnlockScreen({ navigation }: RootScreenProps<'Unlock'>): ReactEl
                 : t`Pay once. No subscription, no ads, no account.`
             }
           />
-          {isUnlocked && <Confetti />}
         </GradientHeader>
       }
       footer={

@@ -12,7 +12,7 @@ import { ExamplesCard } from '../../components/words/ExamplesCard';
 import { WordFamily } from '../../components/words/WordFamily';
 import { WordHeader } from '../../components/words/WordHeader';
 import { WordMeaning } from '../../components/words/WordMeaning';
-import { createPhraseKey } from '../../domain/reading/lookupKey';
+import { listFamilyMembers, listOtherSenses } from '../../domain/words/relatedWords';
 import { useAppStores } from '../../hooks/useAppStores';
 import { usePlayback } from '../../hooks/usePlayback';
 import { useIsUnlocked, useSetting } from '../../hooks/useRecords';
@@ -32,12 +32,8 @@ export function WordDetailScreen({
   const playback = usePlayback();
   const openWord = useOpenWord();
   const word = wordBank.getWord(route.params.wordId);
-  const familyMembers = word.familyIds
-    .map((wordId) => wordBank.getWord(wordId))
-    .filter(({ headword }) => headword !== word.headword);
-  const otherSenses = wordBank
-    .findWords(createPhraseKey(word.headword))
-    .filter(({ id, headword }) => headword === word.headword && id !== word.id);
+  const familyMembers = listFamilyMembers(word, wordBank);
+  const otherSenses = listOtherSenses(word, wordBank);
 
   return (
     <ScrollScreen

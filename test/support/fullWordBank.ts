@@ -1,0 +1,3 @@
+import { loadWordBank } from '../../src/content/loadWordBank';
+
+export const fullWordBank = loadWordBank();
