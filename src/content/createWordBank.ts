@@ -24,14 +24,15 @@ function filterWordIds(
   const requiredFlags =
     (list === 'all' ? 0 : WORD_FLAGS[list]) | (isFreeOnly ? WORD_FLAGS.freeTier : 0);
   const posIndex = pos && PARTS_OF_SPEECH.indexOf(pos);
-  return studyOrder
-    .filter(
-      (rowIndex) =>
-        (posIndex === undefined || posIndexes[rowIndex] === posIndex) &&
-        isLevelSelected[getItemAt(levelIndexes, rowIndex)] &&
-        (getItemAt(flags, rowIndex) & requiredFlags) === requiredFlags,
-    )
-    .map((rowIndex) => getItemAt(ids, rowIndex));
+  const wordIds: string[] = [];
+  for (const rowIndex of studyOrder) {
+    const isMatch =
+      (posIndex === undefined || posIndexes[rowIndex] === posIndex) &&
+      isLevelSelected[levelIndexes[rowIndex] ?? 0] &&
+      ((flags[rowIndex] ?? 0) & requiredFlags) === requiredFlags;
+    if (isMatch) wordIds.push(getItemAt(ids, rowIndex));
+  }
+  return wordIds;
 }
 
 /** Loads the index now, and each shard, the lookup index and the search indexes on first use. */

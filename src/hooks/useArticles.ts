@@ -3,37 +3,31 @@ import { useMemo } from 'react';
 import type { Article } from '../domain/reading/article';
 import {
   type ArticleOverview,
+  buildArticleOverview,
   listAllArticles,
-  listArticleOverviews,
 } from '../domain/reading/articleOverview';
 import { useAppStores } from './useAppStores';
 import { useCardCollection, useRecords, useSetting } from './useRecords';
 
-/** Returns undefined for an article that has been deleted, here or on another device. */
-export function useArticle(articleId: string | undefined): Article | undefined {
+export function useArticles(): Article[] {
   const { library } = useAppStores();
-  const articles = useRecords((records) => records.articles);
-  return useMemo(
-    () => listAllArticles(library, articles).find(({ id }) => id === articleId),
-    [library, articles, articleId],
-  );
+  const userArticles = useRecords((records) => records.articles);
+  return useMemo(() => listAllArticles(library, userArticles), [library, userArticles]);
 }
 
-export function useArticleOverviews(): ArticleOverview[] {
+/** Returns undefined for an article that has been deleted, here or on another device. */
+export function useArticle(articleId: string | undefined): Article | undefined {
+  return useArticles().find(({ id }) => id === articleId);
+}
+
+export function useArticleOverview(article: Article): ArticleOverview {
   const { library } = useAppStores();
   const { cards, isUnlocked } = useCardCollection();
-  const articles = useRecords((records) => records.articles);
   const articleQuizResults = useRecords((records) => records.articleQuizResults);
   const studyLevel = useSetting('studyLevel');
   return useMemo(
     () =>
-      listArticleOverviews(library, {
-        articles,
-        articleQuizResults,
-        cards,
-        studyLevel,
-        isUnlocked,
-      }),
-    [library, articles, articleQuizResults, cards, studyLevel, isUnlocked],
+      buildArticleOverview(article, library, { articleQuizResults, cards, studyLevel, isUnlocked }),
+    [article, library, articleQuizResults, cards, studyLevel, isUnlocked],
   );
 }

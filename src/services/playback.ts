@@ -29,7 +29,7 @@ export function createPlayback(
 ): Playback {
   const { audioPlayer, audioCache, deviceVoice } = services;
   const loadClip = createClipLoader(services);
-  let activeController = new AbortController();
+  let activeController: AbortController | undefined;
 
   async function runPlayback(
     { text, isBundledText, rate, onWord }: PlaybackRequest,
@@ -50,7 +50,7 @@ export function createPlayback(
 
   return {
     playText(request) {
-      activeController.abort();
+      activeController?.abort();
       const controller = new AbortController();
       activeController = controller;
       return {
@@ -58,7 +58,7 @@ export function createPlayback(
         stop: () => controller.abort(),
       };
     },
-    stopAll: () => activeController.abort(),
+    stopAll: () => activeController?.abort(),
     async prefetchTexts(bundledTexts) {
       for (const text of bundledTexts) await loadClip(createAudioKey(text));
     },

@@ -1,29 +1,39 @@
-import type { RecordLists, RecordMaps } from '../domain/records/records';
+import { memoizeByKey } from '../domain/common/memoize';
+import { createRecordLists, type RecordLists, type RecordMaps } from '../domain/records/records';
 import type { SyncOutcome } from '../domain/sync/syncState';
-import { areSyncValuesEqual, decodeSyncValue } from '../domain/sync/syncValue';
+import { decompressValue, parseChunk } from '../domain/sync/syncValue';
 import { createSyncEncoder, yieldToEventLoop } from './syncEncoder';
 import type { SyncStore, SyncValues } from './syncStore';
 
 export interface LocalReplica {
   /** The records in memory, with the latest speaking attempts. */
   readRecords(): Promise<RecordMaps>;
-  /** Saves the records of `incoming` that win the merge. */
-  mergeRecords(incoming: RecordLists): void;
+  /** Saves the records of `incoming` that win the merge. Resolves to whether storage has them. */
+  mergeRecords(incoming: RecordLists): Promise<boolean>;
   /** True while an answer can still be undone. */
   isPaused(): boolean;
 }
 
-function listDifferingEntries(
+function listChangedEntries(
   values: SyncValues,
-  otherValues: SyncValues,
+  previousValues: SyncValues,
 ): [key: string, value: string][] {
-  return Object.entries(values).filter(
-    ([key, value]) => !areSyncValuesEqual(value, otherValues[key]),
-  );
+  return Object.entries(values).filter(([key, value]) => value !== previousValues[key]);
 }
 
-function getMergePriority(key: string): number {
-  return key.startsWith('resets.') ? 0 : 1;
+async function parseChunks(
+  keys: readonly string[],
+  readText: (key: string) => string,
+): Promise<RecordLists | 'newerVersion'> {
+  const chunkRecords: RecordLists[] = [];
+  for (const key of keys) {
+    await yieldToEventLoop();
+    const chunk = parseChunk(readText(key));
+    if (chunk === 'newerVersion') return chunk;
+    // An unreadable value is replaced by the push; the device that wrote it still has its records.
+    if (chunk !== 'unreadable') chunkRecords.push(chunk.records);
+  }
+  return createRecordLists((type) => chunkRecords.flatMap((records) => records[type].slice()));
 }
 
 /** Returns a function that pulls, merges record by record, and pushes what then differs. */
@@ -32,37 +42,31 @@ export function createSynchronizer(
   replica: LocalReplica,
 ): () => Promise<SyncOutcome> {
   const encodeRecords = createSyncEncoder();
-
-  /** Resolves to the outcome that ends the sync early, or to null. */
-  async function mergeRemoteValues(remoteValues: SyncValues): Promise<SyncOutcome | null> {
-    const local = await encodeRecords(await replica.readRecords());
-    // The reset comes first, so that a record which it drops cannot win over a restored one.
-    const entries = listDifferingEntries(remoteValues, local.values).sort(
-      ([firstKey], [secondKey]) => getMergePriority(firstKey) - getMergePriority(secondKey),
-    );
-    for (const [, value] of entries) {
-      await yieldToEventLoop();
-      if (replica.isPaused()) return { status: 'paused' };
-      const chunk = decodeSyncValue(value);
-      if (chunk === 'newerVersion') return { status: 'failed', cause: chunk };
-      // An unreadable value is replaced by the push; the device that wrote it still has its records.
-      if (chunk !== 'unreadable') replica.mergeRecords(chunk.records);
-    }
-    return null;
-  }
+  // These were encoded from the local records, so an equal remote value holds nothing new.
+  let localValues: SyncValues = {};
 
   return async () => {
     const remote = await syncStore.pull();
     if (remote.failure) return { status: 'failed', cause: remote.failure };
-    const earlyOutcome = await mergeRemoteValues(remote.values);
-    if (earlyOutcome) return earlyOutcome;
+    const readText = memoizeByKey((key: string) => decompressValue(remote.values[key] ?? ''));
+    const incoming = await parseChunks(
+      listChangedEntries(remote.values, localValues).map(([key]) => key),
+      readText,
+    );
+    if (incoming === 'newerVersion') return { status: 'failed', cause: incoming };
+    if (replica.isPaused()) return { status: 'paused' };
+    await replica.mergeRecords(incoming);
 
     const records = await replica.readRecords();
-    const hasUndoableAnswer = replica.isPaused();
-    const { values, omittedArticleCount } = await encodeRecords(records);
-    if (hasUndoableAnswer || replica.isPaused()) return { status: 'paused' };
+    if (replica.isPaused()) return { status: 'paused' };
+    const { values, omittedArticleCount } = await encodeRecords(records, {
+      values: remote.values,
+      readText,
+    });
+    localValues = values;
+    if (replica.isPaused()) return { status: 'paused' };
 
-    const changedEntries = listDifferingEntries(values, remote.values);
+    const changedEntries = listChangedEntries(values, remote.values);
     const removedKeys = Object.keys(remote.values).filter((key) => !(key in values));
     const hasChanges = changedEntries.length + removedKeys.length > 0;
     const failure = hasChanges

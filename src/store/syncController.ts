@@ -24,9 +24,8 @@ function createReplica(records: RecordStore, isPaused: () => boolean): LocalRepl
       const attempts = await records.history.readLatestAttempts(SYNCED_ATTEMPT_COUNT);
       return { ...records.state.getState(), attempts: indexRecords(attempts) };
     },
-    mergeRecords(incoming) {
-      void records.commitChanges(selectWinningRecords(records.state.getState(), incoming));
-    },
+    mergeRecords: (incoming) =>
+      records.commitChanges(selectWinningRecords(records.state.getState(), incoming)),
   };
 }
 

@@ -1,23 +1,21 @@
-import * as z from 'zod/mini';
+import { formatLocalDate } from '../common/dates';
 
-import { formatLocalDate, localDateSchema, timestampSchema } from '../common/dates';
-import { countSchema } from '../common/schemas';
+export interface DailyCounts {
+  /** Every answer, in tests and article quizzes too. */
+  answers: number;
+  newWords: number;
+  reviews: number;
+  speakingAttempts: number;
+  speakingScoreSum: number;
+}
 
 /** The counts of one device on one local date. Totals are sums over devices. */
-export const dailyStatSchema = z.object({
-  id: z.string(),
-  date: localDateSchema,
-  /** Every answer, in tests and article quizzes too. */
-  answers: countSchema,
-  newWords: countSchema,
-  reviews: countSchema,
-  speakingAttempts: countSchema,
-  speakingScoreSum: countSchema,
-  updatedAt: timestampSchema,
-});
+export interface DailyStat extends DailyCounts {
+  id: string;
+  date: string;
+  updatedAt: string;
+}
 
-export type DailyStat = z.infer<typeof dailyStatSchema>;
-export type DailyCounts = Omit<DailyStat, 'id' | 'date' | 'updatedAt'>;
 export type DailyStatsById = ReadonlyMap<string, DailyStat>;
 export type CountsByDate = ReadonlyMap<string, DailyCounts>;
 

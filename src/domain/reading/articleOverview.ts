@@ -21,7 +21,7 @@ export interface ArticleOverview {
   isLocked: boolean;
 }
 
-interface ReaderState extends Pick<RecordMaps, 'articles' | 'articleQuizResults' | 'cards'> {
+interface ReaderState extends Pick<RecordMaps, 'articleQuizResults' | 'cards'> {
   studyLevel: Level;
   isUnlocked: boolean;
 }
@@ -40,19 +40,17 @@ export function listAllArticles(
   ];
 }
 
-export function listArticleOverviews(
+export function buildArticleOverview(
+  article: Article,
   library: ArticleLibrary,
   reader: ReaderState,
-): ArticleOverview[] {
-  const bestResults = findBestQuizResults(reader.articleQuizResults.values());
-  return listAllArticles(library, reader.articles).map((article) => {
-    const profile = library.getProfile(article.body);
-    return {
-      article,
-      minutes: estimateReadingMinutes(profile),
-      knownRatio: estimateKnownRatio(profile, reader.cards, reader.studyLevel),
-      bestResult: bestResults.get(article.id),
-      isLocked: article.source === 'curated' && isArticleLocked(article.level, reader.isUnlocked),
-    };
-  });
+): ArticleOverview {
+  const profile = library.getProfile(article.body);
+  return {
+    article,
+    minutes: estimateReadingMinutes(profile),
+    knownRatio: estimateKnownRatio(profile, reader.cards, reader.studyLevel),
+    bestResult: findBestQuizResults(reader.articleQuizResults.values()).get(article.id),
+    isLocked: article.source === 'curated' && isArticleLocked(article.level, reader.isUnlocked),
+  };
 }

@@ -73,7 +73,7 @@ export function upsertRecords<Item extends AnyRecord>(
 ): ReadonlyMap<string, Item> {
   if (records.length === 0) return recordsById;
   const updatedRecords = new Map(recordsById);
-  records.forEach((record) => updatedRecords.set(getRecordId(record), record));
+  for (const record of records) updatedRecords.set(getRecordId(record), record);
   return updatedRecords;
 }
 

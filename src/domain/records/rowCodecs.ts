@@ -1,11 +1,11 @@
 import { testResultSchema } from '../assessment/testResult';
 import { entitlementSchema } from '../entitlement/entitlement';
-import { dailyStatSchema } from '../progress/dailyStat';
 import { quizAnswerSchema } from '../quiz/quizAnswer';
 import { articleQuizResultSchema, userArticleSchema } from '../reading/article';
 import { settingRecordSchema } from '../settings/settings';
 import { speakingAttemptSchema } from '../speaking/speakingAttempt';
 import { cardRowCodec } from './cardRowCodec';
+import { dailyStatRowCodec } from './dailyStatRowCodec';
 import { progressResetSchema } from './progressReset';
 import type { RecordByType, RecordType } from './records';
 import { createRowCodec, type Row, type RowCodec } from './row';
@@ -16,14 +16,7 @@ const ROW_CODECS: { [Type in RecordType]: RowCodec<RecordByType[Type]> } = {
   settings: createRowCodec(settingRecordSchema, ['value']),
   articles: createRowCodec(userArticleSchema, ['title', 'body', 'isDeleted', 'createdAt']),
   cards: cardRowCodec,
-  dailyStats: createRowCodec(dailyStatSchema, [
-    'date',
-    'answers',
-    'newWords',
-    'reviews',
-    'speakingAttempts',
-    'speakingScoreSum',
-  ]),
+  dailyStats: dailyStatRowCodec,
   testResults: createRowCodec(testResultSchema, [
     'kind',
     'level',
@@ -64,6 +57,5 @@ export function decodeRows<Type extends RecordType>(
   type: Type,
   rows: readonly (readonly unknown[])[],
 ): RecordByType[Type][] {
-  const codec = ROW_CODECS[type];
-  return rows.map((row) => codec.decodeRow(row)).filter((record) => record !== null);
+  return rows.map(ROW_CODECS[type].decodeRow).filter((record) => record !== null);
 }

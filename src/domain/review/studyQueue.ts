@@ -6,6 +6,7 @@ import {
   type CardsByWordId,
   createDuePredicate,
   getWordStatus,
+  isScheduled,
   type ReviewCard,
 } from './reviewCard';
 
@@ -45,11 +46,17 @@ function listAvailableCards({ wordBank, cards, isUnlocked }: CardCollection): Re
     .filter((card) => card !== undefined);
 }
 
-function listDueWordIds(collection: CardCollection, now: Date): string[] {
-  return listAvailableCards(collection)
-    .filter(createDuePredicate(now))
-    .sort((first, second) => compareStrings(first.dueAt, second.dueAt))
-    .map((card) => card.wordId);
+/** Keeps a short sorted list instead of sorting a backlog of thousands. */
+function listMostOverdueWordIds(collection: CardCollection, now: Date): string[] {
+  const selectedCards: ReviewCard[] = [];
+  for (const card of listAvailableCards(collection).filter(createDuePredicate(now))) {
+    const lastCard = selectedCards[SESSION_CARD_COUNT - 1];
+    if (lastCard && lastCard.dueAt <= card.dueAt) continue;
+    if (lastCard) selectedCards.pop();
+    selectedCards.push(card);
+    selectedCards.sort((first, second) => compareStrings(first.dueAt, second.dueAt));
+  }
+  return selectedCards.map((card) => card.wordId);
 }
 
 export function listNewWordIds(
@@ -74,7 +81,7 @@ export function selectSessionWordIds(
   now: Date,
 ): string[] {
   if (source.kind === 'practice') return source.wordIds.slice(0, SESSION_CARD_COUNT);
-  const dueWordIds = source.kind === 'review' ? listDueWordIds(collection, now) : [];
+  const dueWordIds = source.kind === 'review' ? listMostOverdueWordIds(collection, now) : [];
   return dueWordIds.concat(listNewWordIds(collection, source.filter)).slice(0, SESSION_CARD_COUNT);
 }
 
@@ -100,14 +107,20 @@ export function summarizeStudyQueue(
   filter: StudyFilter,
   now: Date,
 ): StudyOverview {
-  const availableCards = listAvailableCards(collection);
-  const availableWordIds = collection.wordBank.listWordIds({ isFreeOnly: !collection.isUnlocked });
-  const startedCards = availableCards.filter((card) => getWordStatus(card) !== 'new');
+  const { wordBank, cards, isUnlocked } = collection;
+  const isDue = createDuePredicate(now);
+  let dueCount = 0;
+  let unfilteredNewCount = 0;
+  for (const wordId of wordBank.listWordIds({ isFreeOnly: !isUnlocked })) {
+    const card = cards.get(wordId);
+    if (!card || !isScheduled(card)) unfilteredNewCount += 1;
+    else if (isDue(card)) dueCount += 1;
+  }
   const newWordIds = listNewWordIds(collection, filter);
   return {
-    dueCount: availableCards.filter(createDuePredicate(now)).length,
+    dueCount,
     newCount: newWordIds.length,
-    unfilteredNewCount: availableWordIds.length - startedCards.length,
+    unfilteredNewCount,
     upcomingWordIds: listUpcomingWordIds(collection, filter, newWordIds),
   };
 }

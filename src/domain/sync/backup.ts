@@ -33,6 +33,15 @@ export function serializeBackup(records: RecordLists, now: Date): string {
   });
 }
 
+/** The card and stat codecs check only the shape of a date, and a person can edit a backup. */
+function hasValidDates({ cards, dailyStats }: RecordLists): boolean {
+  const dates = [
+    ...cards.flatMap((card) => [card.dueAt, card.lastReviewedAt ?? card.updatedAt]),
+    ...dailyStats.map((stat) => stat.date),
+  ];
+  return dates.every((date) => !Number.isNaN(Date.parse(date)));
+}
+
 /** Returns all records of the backup, or the reason why none can be used. */
 export function parseBackup(text: string): RecordLists | BackupProblem {
   // `trim` also removes the byte order mark that some editors add.
@@ -46,7 +55,7 @@ export function parseBackup(text: string): RecordLists | BackupProblem {
   };
   const records = createRecordLists((type) => decodeRows(type, getRows(type) ?? []));
   const isComplete = BACKUP_TYPES.every((type) => records[type].length === getRows(type)?.length);
-  return isComplete ? records : 'damaged';
+  return isComplete && hasValidDates(records) ? records : 'damaged';
 }
 
 /**

@@ -39,15 +39,9 @@ export function unpackCard(tuple: readonly unknown[]): ReviewCard | null {
   const [wordId, updatedTime, easeFactor, intervalDays, dueOffsetMs, lapses, reviewOffsetMs] =
     tuple as CardTuple;
   const dueAt = new Date(calculateDueTime(updatedTime, intervalDays) + dueOffsetMs).toJSON();
+  const row = [wordId, new Date(updatedTime).toJSON(), easeFactor, intervalDays, dueAt, lapses];
+  if (reviewOffsetMs === 0) return cardRowCodec.decodeRow(row);
   const lastReviewedAt =
     reviewOffsetMs === null ? null : new Date(updatedTime + reviewOffsetMs).toJSON();
-  return cardRowCodec.decodeRow([
-    wordId,
-    new Date(updatedTime).toJSON(),
-    easeFactor,
-    intervalDays,
-    dueAt,
-    lapses,
-    lastReviewedAt,
-  ]);
+  return cardRowCodec.decodeRow([...row, lastReviewedAt]);
 }

@@ -11,6 +11,7 @@ import {
   type RecordMaps,
   type RecordType,
 } from '../records/records';
+import type { Row } from '../records/row';
 import { encodeRow } from '../records/rowCodecs';
 
 type Comparator<Item> = (first: Item, second: Item) => number;
@@ -26,6 +27,12 @@ const PRIMARY_COMPARATORS: { [Type in RecordType]?: Comparator<RecordByType[Type
   dailyStats: (first, second) => countEvents(first) - countEvents(second),
 };
 
+function compareRows(first: Row, second: Row): number {
+  const isEqual =
+    first.length === second.length && first.every((value, index) => value === second[index]);
+  return isEqual ? 0 : compareStrings(JSON.stringify(first), JSON.stringify(second));
+}
+
 /** A total order, so every device picks the same version even when the timestamps are equal. */
 export function isNewerRecord<Type extends RecordType>(
   type: Type,
@@ -33,14 +40,10 @@ export function isNewerRecord<Type extends RecordType>(
   current: RecordByType[Type] | undefined,
 ): boolean {
   if (current === undefined) return true;
-  if (candidate === current) return false;
   const order =
     (PRIMARY_COMPARATORS[type]?.(candidate, current) ?? 0) ||
     compareStrings(candidate.updatedAt, current.updatedAt) ||
-    compareStrings(
-      JSON.stringify(encodeRow(type, candidate)),
-      JSON.stringify(encodeRow(type, current)),
-    );
+    compareRows(encodeRow(type, candidate), encodeRow(type, current));
   return order > 0;
 }
 
@@ -51,11 +54,16 @@ export function isDroppedByReset(type: RecordType, record: AnyRecord, resetAt: s
 /** Selects the records of `incoming` that win over `local` and that no reset on either side drops. */
 export function selectWinningRecords(local: RecordMaps, incoming: RecordLists): RecordLists {
   const resetAt = getResetAt([...local.resets.values(), ...incoming.resets]);
-  return createRecordLists((type) =>
-    incoming[type].filter(
-      (record) =>
+  return createRecordLists(<Type extends RecordType>(type: Type) => {
+    // After a partial push, the cloud can hold both an article and its tombstone.
+    const winnersById = new Map<string, RecordByType[Type]>();
+    incoming[type].forEach((record) => {
+      const id = getRecordId(record);
+      const isWinner =
         !isDroppedByReset(type, record, resetAt) &&
-        isNewerRecord(type, record, local[type].get(getRecordId(record))),
-    ),
-  );
+        isNewerRecord(type, record, winnersById.get(id) ?? local[type].get(id));
+      if (isWinner) winnersById.set(id, record);
+    });
+    return [...winnersById.values()];
+  });
 }

@@ -1,12 +1,7 @@
-import { compareStrings, groupItems } from '../common/arrays';
+import { groupItems } from '../common/arrays';
 import { listUserArticles } from '../reading/article';
 import { getCardShard } from '../records/cardShard';
-import {
-  EMPTY_RECORD_LISTS,
-  getRecordId,
-  type RecordByType,
-  type RecordMaps,
-} from '../records/records';
+import { EMPTY_RECORD_LISTS, type RecordByType, type RecordMaps } from '../records/records';
 import { DEVICE_ONLY_SETTINGS } from '../settings/settings';
 import { sortAttemptsNewestFirst } from '../speaking/speakingAttempt';
 import type { SyncChunk, SyncedType } from './syncValue';
@@ -17,22 +12,16 @@ export interface KeyedChunk extends SyncChunk {
   key: string;
 }
 
-/** Sorts each chunk by id, so equal records encode to equal values on every device. */
 function splitIntoChunks<Type extends SyncedType>(
   type: Type,
   records: Iterable<RecordByType[Type]>,
   getPartition: (record: RecordByType[Type]) => string = () => 'all',
 ): KeyedChunk[] {
-  return [...groupItems(records, getPartition)].map(([partition, partitionRecords]) => {
-    partitionRecords.sort((first, second) =>
-      compareStrings(getRecordId(first), getRecordId(second)),
-    );
-    return {
-      key: `${type}.${partition}`,
-      type,
-      records: { ...EMPTY_RECORD_LISTS, [type]: partitionRecords },
-    };
-  });
+  return [...groupItems(records, getPartition)].map(([partition, partitionRecords]) => ({
+    key: `${type}.${partition}`,
+    type,
+    records: { ...EMPTY_RECORD_LISTS, [type]: partitionRecords },
+  }));
 }
 
 /** Lists the chunks that always sync, the reset first. */

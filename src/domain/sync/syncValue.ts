@@ -1,6 +1,7 @@
 import { fromByteArray, toByteArray } from 'base64-js';
 import { deflateSync, inflateSync, strFromU8, strToU8 } from 'fflate';
 
+import { compareStrings } from '../common/arrays';
 import { EMPTY_RECORD_LISTS, type RecordLists, type RecordType } from '../records/records';
 import { decodeRows, encodeRow } from '../records/rowCodecs';
 import { type FormatProblem, isArrayOfArrays, parseVersionedJson } from '../records/versionedJson';
@@ -9,7 +10,7 @@ import { packCard, unpackCard } from './cardTuples';
 const SYNC_FORMAT_VERSION = 1;
 
 /** Answers and the entitlement stay on the device. */
-export const SYNCED_TYPES = [
+const SYNCED_TYPES = [
   'resets',
   'settings',
   'cards',
@@ -28,32 +29,18 @@ export interface SyncChunk {
   records: RecordLists;
 }
 
-export function encodeSyncValue({ type, records }: SyncChunk): string {
+/** Sorts by id, so equal records give equal text on every device. */
+export function serializeChunk({ type, records }: SyncChunk): string {
   const rows =
     type === 'cards'
       ? records.cards.map(packCard)
       : records[type].map((record) => encodeRow(type, record));
-  return fromByteArray(
-    deflateSync(strToU8(JSON.stringify({ version: SYNC_FORMAT_VERSION, type, rows }))),
-  );
+  rows.sort((first, second) => compareStrings(first[0], second[0]));
+  return JSON.stringify({ version: SYNC_FORMAT_VERSION, type, rows });
 }
 
-function decompressText(value: string): string {
-  try {
-    return strFromU8(inflateSync(toByteArray(value)));
-  } catch {
-    return '';
-  }
-}
-
-/** Compares content, because two versions of the compressor can encode it differently. */
-export function areSyncValuesEqual(value: string, otherValue: string | undefined): boolean {
-  if (otherValue === undefined) return false;
-  return value === otherValue || decompressText(value) === decompressText(otherValue);
-}
-
-export function decodeSyncValue(value: string): SyncChunk | FormatProblem {
-  const document = parseVersionedJson(decompressText(value), SYNC_FORMAT_VERSION);
+export function parseChunk(text: string): SyncChunk | FormatProblem {
+  const document = parseVersionedJson(text, SYNC_FORMAT_VERSION);
   if (document.problem) return document.problem;
   const { rows } = document.fields;
   const type = SYNCED_TYPES.find((syncedType) => syncedType === document.fields.type);
@@ -63,4 +50,17 @@ export function decodeSyncValue(value: string): SyncChunk | FormatProblem {
       ? rows.map(unpackCard).filter((card) => card !== null)
       : decodeRows(type, rows);
   return { type, records: { ...EMPTY_RECORD_LISTS, [type]: records } };
+}
+
+export function compressText(text: string): string {
+  return fromByteArray(deflateSync(strToU8(text), { level: 1 }));
+}
+
+/** Returns an empty string for a damaged `value`. */
+export function decompressValue(value: string): string {
+  try {
+    return strFromU8(inflateSync(toByteArray(value)));
+  } catch {
+    return '';
+  }
 }

@@ -10,46 +10,37 @@ import { RowGroup } from '../../components/core/RowGroup';
 import { ScrollScreen } from '../../components/core/ScrollScreen';
 import { SectionHeading } from '../../components/core/SectionHeading';
 import { Column } from '../../components/core/Stack';
-import { ArticleRow } from '../../components/reading/ArticleRow';
 import { LevelSectionHeader } from '../../components/reading/LevelSectionHeader';
 import { groupItems } from '../../domain/common/arrays';
-import type { ArticleOverview } from '../../domain/reading/articleOverview';
+import { type Article, findBestQuizResults } from '../../domain/reading/article';
 import { type Level, LEVELS } from '../../domain/words/level';
-import { useArticleOverviews } from '../../hooks/useArticles';
-import { useSetting } from '../../hooks/useRecords';
+import { useArticles } from '../../hooks/useArticles';
+import { useRecords, useSetting } from '../../hooks/useRecords';
 import type { TabScreenProps } from '../../navigation/routeTypes';
+import { ArticleLink } from './ArticleLink';
 
 export function ReadTabScreen({ navigation }: TabScreenProps<'Read'>): ReactElement {
   const { t } = useLingui();
-  const overviews = useArticleOverviews();
+  const articles = useArticles();
+  const quizResults = useRecords((records) => records.articleQuizResults);
   const studyLevel = useSetting('studyLevel');
   const [isExpandedByLevel, setIsExpandedByLevel] = useState<Partial<Record<Level, boolean>>>({});
-  const sections = groupItems(overviews, ({ article }) =>
+  const sections = groupItems(articles, (article) =>
     article.source === 'curated' ? article.level : 'user',
   );
-  const curatedOverviews = overviews.filter(({ article }) => article.source === 'curated');
-  const curatedCount = curatedOverviews.length;
-  const finishedCount = curatedOverviews.filter(({ bestResult }) => bestResult).length;
+  const curatedArticles = articles.filter(({ source }) => source === 'curated');
+  const bestResults = findBestQuizResults(quizResults.values());
+  const curatedCount = curatedArticles.length;
+  const finishedCount = curatedArticles.filter(({ id }) => bestResults.has(id)).length;
   const openEditor = (): void => navigation.navigate('ArticleEditor', {});
 
-  function renderArticle(overview: ArticleOverview): ReactElement {
-    const articleId = overview.article.id;
-    return (
-      <ArticleRow
-        key={articleId}
-        overview={overview}
-        onPress={() =>
-          overview.isLocked
-            ? navigation.navigate('Unlock')
-            : navigation.navigate('Reader', { articleId })
-        }
-      />
-    );
+  function renderArticle(article: Article): ReactElement {
+    return <ArticleLink key={article.id} article={article} />;
   }
 
   function renderLevel(level: Level): ReactElement {
-    const levelOverviews = sections.get(level) ?? [];
-    const articleCount = levelOverviews.length;
+    const levelArticles = sections.get(level) ?? [];
+    const articleCount = levelArticles.length;
     const isExpanded = isExpandedByLevel[level] ?? level === studyLevel;
     return (
       <Column key={level}>
@@ -63,7 +54,7 @@ export function ReadTabScreen({ navigation }: TabScreenProps<'Read'>): ReactElem
           isExpanded={isExpanded}
           onToggle={() => setIsExpandedByLevel({ ...isExpandedByLevel, [level]: !isExpanded })}
         />
-        {isExpanded && <Column gap="sm">{levelOverviews.map(renderArticle)}</Column>}
+        {isExpanded && <Column gap="sm">{levelArticles.map(renderArticle)}</Column>}
       </Column>
     );
   }
