@@ -19,7 +19,7 @@ interface DevAudio extends Pick<
 
 /** The audio server runs on the computer that serves the bundle. */
 function getServerUrl(): string {
-  const { hostname } = Linking.parse(Linking.createURL('/'));
+  const { hostname } = Linking.parse(Linking.createURL(''));
   return (
     process.env.EXPO_PUBLIC_AUDIO_BASE_URL ?? `http://${hostname ?? 'localhost'}:${SERVER_PORT}`
   );

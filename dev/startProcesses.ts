@@ -4,7 +4,7 @@ import concurrently from 'concurrently';
 // reach PostgreSQL exits with a failure status, which leaves the app running.
 const { result } = concurrently(
   [
-    { name: 'app', command: 'expo start', cwd: __dirname },
+    { name: 'app', command: 'expo start', cwd: __dirname, env: { EXPO_NO_REDIRECT_PAGE: '1' } },
     { name: 'server', command: 'poetry -C server run python -m dev' },
   ],
   { raw: true, killOthersOn: ['success'], successCondition: 'command-app' },

@@ -1,6 +1,7 @@
 import { bundledContent } from '../../content/generated/bundledContent';
 import { memoizeByKey } from '../domain/common/memoize';
-import { type ArticleLibrary, buildVocabularyProfile } from '../domain/reading/vocabularyProfile';
+import type { ArticleLibrary } from '../domain/reading/articleLibrary';
+import { buildVocabularyProfile } from '../domain/reading/vocabularyProfile';
 import type { WordBank } from '../domain/words/wordBank';
 
 export function loadArticleLibrary(wordBank: WordBank): ArticleLibrary {

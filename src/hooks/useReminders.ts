@@ -49,9 +49,9 @@ export function useReminderToggle(): ReminderToggle {
   const texts = useReminderTexts();
 
   async function requestPermission(): Promise<boolean> {
-    const answer = await services.reminderScheduler.requestPermission(texts);
-    setPermission(answer);
-    return answer === 'granted';
+    const permissionState = await services.reminderScheduler.requestPermission(texts);
+    setPermission(permissionState);
+    return permissionState === 'granted';
   }
 
   return {

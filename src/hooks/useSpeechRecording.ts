@@ -67,8 +67,8 @@ export function useSpeechRecording(onRecognized: (text: string) => void): Speech
   }
 
   async function requestPermission(): Promise<void> {
-    const answer = await speechRecognizer.requestPermission();
-    setPermission(answer === 'granted' ? 'granted' : 'blocked');
+    const permissionState = await speechRecognizer.requestPermission();
+    setPermission(permissionState === 'granted' ? 'granted' : 'blocked');
   }
 
   return {

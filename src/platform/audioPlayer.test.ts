@@ -1,6 +1,6 @@
 import { createAudioPlayer as createNativePlayer } from 'expo-audio';
 
-import { createAudioPlayer } from './audioPlayer';
+import { createAudioPlayer, STALL_TIMEOUT_MS } from './audioPlayer';
 
 jest.mock('expo-audio', () => ({ createAudioPlayer: jest.fn() }));
 
@@ -8,10 +8,9 @@ let calls, emitStatus, controller, onPosition, outcome;
 
 beforeEach(() => {
   calls = [];
-  const methods = ['replace', 'setPlaybackRate', 'play', 'pause'].map((name) => [
-    name,
-    () => calls.push(name),
-  ]);
+  const methods = ['replace', 'setPlaybackRate', 'play', 'pause', 'remove', 'release'].map(
+    (name) => [name, () => calls.push(name)],
+  );
   createNativePlayer.mockReturnValue({
     ...Object.fromEntries(methods),
     addListener(_eventName, listener) {
@@ -55,4 +54,16 @@ test.each([
 test('a stop pauses the player', () => {
   controller.abort();
   expect(calls.at(-1)).toBe('pause');
+});
+
+test('a stopped player is released, so that it cannot resume by itself', async () => {
+  controller.abort();
+  await outcome;
+  expect(calls.slice(-2)).toEqual(['remove', 'release']);
+});
+
+test('a clip that the system pauses ends as stopped', async () => {
+  emitStatus({ playing: true, currentTime: 0.2 });
+  jest.advanceTimersByTime(STALL_TIMEOUT_MS);
+  expect(await outcome).toBe('stopped');
 });

@@ -56,3 +56,9 @@ test('a stop resolves without waiting for the engine', async () => {
   controller.abort();
   expect(await outcome).toBe('stopped');
 });
+
+test('an engine that never starts fails', async () => {
+  const { outcome } = await startSpeech();
+  jest.runOnlyPendingTimers();
+  expect(await outcome).toBe('failed');
+});

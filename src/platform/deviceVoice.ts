@@ -4,6 +4,8 @@ import { Platform } from 'react-native';
 import type { DeviceVoice, PlaybackOutcome } from '../services/audio';
 import { setAudioSessionActive } from './audioSession';
 
+/** Android's engine sends no callback at all once its activity has been recreated. */
+const START_TIMEOUT_MS = 5000;
 /** The iOS rate scale is steep above 1: about 1.15 sounds like 1.5×. */
 const IOS_FAST_RATE_FACTOR = 0.3;
 
@@ -47,16 +49,19 @@ export function createDeviceVoice(): DeviceVoice {
 
       return new Promise((resolve) => {
         // `speak` queues, so the utterance is stopped before the next playback starts.
-        function handleAbort(): void {
+        function cancelSpeech(outcome: PlaybackOutcome): void {
           void Speech.stop();
-          resolve('stopped');
+          finishSpeech(outcome);
         }
 
         function finishSpeech(outcome: PlaybackOutcome): void {
+          clearTimeout(startTimer);
           signal.removeEventListener('abort', handleAbort);
           resolve(outcome);
         }
 
+        const handleAbort = (): void => cancelSpeech('stopped');
+        const startTimer = setTimeout(() => cancelSpeech('failed'), START_TIMEOUT_MS);
         signal.addEventListener('abort', handleAbort);
         Speech.speak(text, {
           ...getVoiceOptions(voice, rate),
@@ -64,6 +69,7 @@ export function createDeviceVoice(): DeviceVoice {
             if (!signal.aborted)
               onWord({ startIndex: charIndex, endIndex: charIndex + Math.max(1, charLength) });
           },
+          onStart: () => clearTimeout(startTimer),
           onDone: () => finishSpeech('finished'),
           onStopped: () => finishSpeech('stopped'),
           onError: () => finishSpeech('failed'),

@@ -16,6 +16,8 @@ import {
   runRecognition,
 } from './recognitionRun';
 
+const MODEL_QUERY_TIMEOUT_MS = 2000;
+
 /** Every other code means `unavailable`. */
 const ERROR_BY_CODE: Record<string, RecognitionError> = {
   'not-allowed': 'denied',
@@ -36,10 +38,13 @@ async function getPermission(): Promise<PermissionState> {
 async function hasOnDeviceModel(): Promise<boolean> {
   if (Platform.OS === 'ios') return true;
   if (!isAndroid13OrLater()) return false;
-  return ExpoSpeechRecognitionModule.getSupportedLocales({}).then(
-    ({ installedLocales }) => installedLocales.includes('en-US'),
-    () => false,
-  );
+  return new Promise((resolve) => {
+    setTimeout(() => resolve(false), MODEL_QUERY_TIMEOUT_MS);
+    ExpoSpeechRecognitionModule.getSupportedLocales({}).then(
+      ({ installedLocales }) => resolve(installedLocales.includes('en-US')),
+      () => resolve(false),
+    );
+  });
 }
 
 async function interpretRun({ text, errorCode }: RecognitionRun): Promise<RecognitionResult> {
@@ -64,6 +69,7 @@ export function createSpeechRecognizer(): SpeechRecognizer {
   let abortController = new AbortController();
   let prefersOnDevice = true;
   let hasRequestedModel = false;
+  let modelQuery: Promise<boolean> | undefined;
 
   async function recognizeOnce(
     request: RecognitionRequest,
@@ -86,7 +92,7 @@ export function createSpeechRecognizer(): SpeechRecognizer {
   }
 
   async function recognizeSpeech(request: RecognitionRequest): Promise<RecognitionResult> {
-    const hasModel = await hasOnDeviceModel();
+    const hasModel = await (modelQuery ?? hasOnDeviceModel());
     if (hasModel && prefersOnDevice) {
       const onDeviceResult = await recognizeOnce(request, true);
       if (!isEngineFailure(onDeviceResult) || request.stopSignal.aborted) return onDeviceResult;
@@ -97,7 +103,11 @@ export function createSpeechRecognizer(): SpeechRecognizer {
   }
 
   return {
-    getPermission,
+    getPermission() {
+      // Each card checks the permission first. Querying now keeps the delay out of the recording.
+      modelQuery = hasOnDeviceModel();
+      return getPermission();
+    },
     requestPermission: async () =>
       getPermissionState(await ExpoSpeechRecognitionModule.requestPermissionsAsync()),
     async start(onLevel) {

@@ -2,6 +2,7 @@ import type { RecordMaps } from '../domain/records/records';
 import { type KeyedChunk, listArticleChunks, listRequiredChunks } from '../domain/sync/syncChunks';
 import { compressText, serializeChunk } from '../domain/sync/syncValue';
 import type { SyncValues } from './syncStore';
+import { yieldToEventLoop } from './yieldToEventLoop';
 
 /** iCloud holds 1,048,576 bytes and 1,024 keys. The margin covers a push that is half applied. */
 const BYTE_BUDGET = 1_000_000;
@@ -25,11 +26,6 @@ function haveSameRecords(first: KeyedChunk, second: KeyedChunk): boolean {
     firstRecords.length === secondRecords.length &&
     firstRecords.every((record, index) => record === secondRecords[index])
   );
-}
-
-/** Lets the interface respond between two steps of a long computation. */
-export function yieldToEventLoop(): Promise<void> {
-  return new Promise((resolve) => setTimeout(resolve, 0));
 }
 
 /** Returns a function that encodes records for the cloud. It compresses only changed chunks. */

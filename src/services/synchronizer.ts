@@ -2,14 +2,15 @@ import { memoizeByKey } from '../domain/common/memoize';
 import { createRecordLists, type RecordLists, type RecordMaps } from '../domain/records/records';
 import type { SyncOutcome } from '../domain/sync/syncState';
 import { decompressValue, parseChunk } from '../domain/sync/syncValue';
-import { createSyncEncoder, yieldToEventLoop } from './syncEncoder';
+import { createSyncEncoder } from './syncEncoder';
 import type { SyncStore, SyncValues } from './syncStore';
+import { yieldToEventLoop } from './yieldToEventLoop';
 
 export interface LocalReplica {
   /** The records in memory, with the latest speaking attempts. */
   readRecords(): Promise<RecordMaps>;
-  /** Saves the records of `incoming` that win the merge. Resolves to whether storage has them. */
-  mergeRecords(incoming: RecordLists): Promise<boolean>;
+  /** Saves the records of `incoming` that win the merge. */
+  mergeRecords(incoming: RecordLists): Promise<unknown>;
   /** True while an answer can still be undone. */
   isPaused(): boolean;
 }

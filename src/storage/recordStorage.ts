@@ -11,6 +11,7 @@ import {
 import { decodeRows, encodeRow } from '../domain/records/rowCodecs';
 import type { FormatProblem } from '../domain/records/versionedJson';
 import type { SpeakingAttempt } from '../domain/speaking/speakingAttempt';
+import { indexNewestRecords } from '../domain/sync/mergeRecords';
 import type { KeyValueStore } from '../services/keyValueStore';
 import type { Mutation } from './mutation';
 import { createPartitionPrefix, createTablePrefix, getRecordPrefix } from './partitions';
@@ -63,7 +64,9 @@ export async function openRecordStorage(
     const rows = await database.readRows(keyPrefix);
     const records = decodeRows(type, rows);
     if (records.length < rows.length) reportProblem('unreadable');
-    return indexRecords(records);
+    const recordsById = indexRecords(records);
+    // An id repeats when its record was written again beside an unreadable segment.
+    return recordsById.size === records.length ? recordsById : indexNewestRecords(type, records);
   }
 
   async function readAttempts(partitionPrefix: string): Promise<SpeakingAttempt[]> {

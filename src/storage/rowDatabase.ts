@@ -11,7 +11,7 @@ import {
   getSegmentIndex,
   openSegmentStore,
 } from './segmentStore';
-import { readStoredRows, serializeRows, type StoredRow } from './storedValue';
+import { EMPTY_VALUE, readStoredRows, serializeRows, type StoredRow } from './storedValue';
 
 const JOURNAL_PREFIX = 'journal/pending/';
 
@@ -43,6 +43,7 @@ export async function openRowDatabase(
   let journalKey = segments.listKeys(JOURNAL_PREFIX).at(-1) ?? createSegmentKey(JOURNAL_PREFIX, 0);
   let pendingMutations: Mutation[] = [];
 
+  if (getSegmentIndex(journalKey) > 0) reportProblem('unreadable');
   const journal = await readJournal(keyValueStore, journalKey);
   if (typeof journal === 'string') {
     reportProblem(journal);
@@ -51,20 +52,40 @@ export async function openRowDatabase(
     pendingMutations = journal;
   }
 
+  /** After a skipped journal, an empty one stays, so that the stale one is never replayed. */
+  function clearJournal(): Promise<void> {
+    if (getSegmentIndex(journalKey) === 0) return keyValueStore.removeItem(journalKey);
+    return keyValueStore.setItem(journalKey, EMPTY_VALUE);
+  }
+
   async function flushPendingMutations(): Promise<void> {
     for (const { text, rowCount } of serializeRows(pendingMutations)) {
       await keyValueStore.setItem(journalKey, text);
       await segments.writeMutations(pendingMutations.slice(0, rowCount));
-      await keyValueStore.removeItem(journalKey);
+      await clearJournal();
       pendingMutations = pendingMutations.slice(rowCount);
     }
   }
 
+  /** A full disk has no room for a journal until a pending reset has freed its space. */
+  async function pruneAndFlushAgain(): Promise<void> {
+    await segments.writeMutations(pendingMutations.filter(([operation]) => operation === 'prune'));
+    await flushPendingMutations();
+  }
+
+  function listPartitionPrefixes(tablePrefix: string): string[] {
+    const pendingPrefixes = pendingMutations.flatMap(([operation, prefix]) =>
+      operation === 'put' && prefix.startsWith(tablePrefix) ? [prefix] : [],
+    );
+    return removeDuplicates([
+      ...segments.listKeys(tablePrefix).map(getPartitionPrefix),
+      ...pendingPrefixes,
+    ]).sort();
+  }
+
   return {
     listPartitionPrefixes: (tablePrefix) =>
-      enqueueTask(async () =>
-        removeDuplicates(segments.listKeys(tablePrefix).map(getPartitionPrefix)),
-      ),
+      enqueueTask(async () => listPartitionPrefixes(tablePrefix)),
     readRows: (keyPrefix) =>
       enqueueTask(async () => {
         const rows = await segments.readRows(keyPrefix);
@@ -76,10 +97,12 @@ export async function openRowDatabase(
     writeMutations: (mutations) =>
       enqueueTask(() => {
         pendingMutations = pendingMutations.concat(mutations);
-        return flushPendingMutations().then(
-          () => true,
-          () => false,
-        );
+        return flushPendingMutations()
+          .catch(pruneAndFlushAgain)
+          .then(
+            () => true,
+            () => false,
+          );
       }),
   };
 }

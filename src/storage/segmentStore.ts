@@ -34,13 +34,17 @@ export async function openSegmentStore(
   reportProblem: (problem: FormatProblem) => void,
 ): Promise<SegmentStore> {
   const keys = new Set(await keyValueStore.getAllKeys());
+  // The app has not seen the rows of these keys, so it must not replace them, even if a later read works.
+  const unreadableKeys = new Set<string>();
   const listKeys = (keyPrefix: string): string[] =>
     [...keys].filter((key) => key.startsWith(keyPrefix)).sort();
 
   /** Resolves to null for a value that must be kept as it is. */
   async function readSegment(key: string): Promise<StoredRow[] | null> {
+    if (unreadableKeys.has(key)) return null;
     const rows = await readStoredRows(keyValueStore, key);
     if (typeof rows !== 'string') return rows;
+    unreadableKeys.add(key);
     reportProblem(rows);
     return null;
   }

@@ -9,6 +9,8 @@ const STORAGE_FORMAT_VERSION = 1;
 /** Under 200 KB at 3 bytes per character. Android cannot read back a value over about 2 MB. */
 const MAXIMUM_VALUE_LENGTH = 64_000;
 
+export const EMPTY_VALUE = JSON.stringify({ version: STORAGE_FORMAT_VERSION, rows: [] });
+
 export type StoredRow = readonly unknown[];
 
 export interface StoredValue {
@@ -35,12 +37,15 @@ export function serializeRows(rows: readonly StoredRow[]): StoredValue[] {
   }));
 }
 
-/** An absent key has no rows. A failed read is a problem, never an empty value. */
+/** An absent key has no rows. A read that fails twice is a problem, never an empty value. */
 export async function readStoredRows(
   keyValueStore: KeyValueStore,
   key: string,
 ): Promise<StoredRow[] | FormatProblem> {
-  const text = await keyValueStore.getItem(key).catch(() => undefined);
+  const readText = (): Promise<string | null> => keyValueStore.getItem(key);
+  const text = await readText()
+    .catch(readText)
+    .catch(() => undefined);
   if (text === undefined) return 'unreadable';
   if (text === null) return [];
   const document = parseVersionedJson(text, STORAGE_FORMAT_VERSION);

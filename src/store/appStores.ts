@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import type { ArticleLibrary } from '../domain/reading/vocabularyProfile';
+import type { ArticleLibrary } from '../domain/reading/articleLibrary';
 import type { WordBank } from '../domain/words/wordBank';
 import { createPlayback, type Playback } from '../services/playback';
 import type { Services } from '../services/services';
@@ -46,7 +46,7 @@ export async function openAppStores(services: Services, content: AppContent): Pr
       ...createStudyActions(records, services),
       ...createWordActions(records, services.clock),
       ...createSettingsActions(records, services.clock),
-      ...createArticleActions(records, services),
+      ...createArticleActions(records, content.wordBank, services),
       ...createPurchaseActions(records, services),
       ...createBackupActions(records, services),
     },

@@ -1,6 +1,8 @@
 import { createTimestampAfter } from '../domain/common/dates';
 import { type ArticleQuizResult, createTombstone } from '../domain/reading/article';
 import { type ArticleDraft, resolveTitle } from '../domain/reading/articleDraft';
+import { cleanPastedText } from '../domain/reading/cleanPastedText';
+import type { WordBank } from '../domain/words/wordBank';
 import type { Services } from '../services/services';
 import type { RecordStore } from './recordStore';
 
@@ -13,6 +15,7 @@ export interface ArticleActions {
 
 export function createArticleActions(
   records: RecordStore,
+  wordBank: WordBank,
   { clock, device }: Pick<Services, 'clock' | 'device'>,
 ): ArticleActions {
   return {
@@ -21,7 +24,7 @@ export function createArticleActions(
       const updatedAt = createTimestampAfter(previous?.updatedAt, clock.getNow());
       const article = {
         id: articleId,
-        title: resolveTitle(draft),
+        title: resolveTitle({ ...draft, body: cleanPastedText(draft.body, wordBank) }),
         body: draft.body,
         isDeleted: false,
         createdAt: previous?.createdAt ?? updatedAt,

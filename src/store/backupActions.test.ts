@@ -83,3 +83,30 @@ test.each([
     storedValueCount: 0,
   });
 });
+
+test('an import survives an earlier reset that has not synced yet', async () => {
+  tablet.actions.resetProgress();
+  clock.advanceBy(1000);
+  await phone.actions.importBackup();
+  await syncInTurn([tablet, phone]);
+  expect(getRecords(phone).cards.has('garden-noun')).toBe(true);
+});
+
+test('counts from before and after a reset on one day add up after an import', async () => {
+  phone.actions.resetProgress();
+  phone.actions.recordAnswer('beach-noun', 'wt', true);
+  await phone.actions.importBackup();
+  expect([...getRecords(phone).dailyStats.values()]).toMatchObject([
+    { newWords: 1 },
+    { newWords: 1 },
+  ]);
+});
+
+test('an old backup on another device does not undo “I already know this”', async () => {
+  phone.actions.markWordsKnown(['garden-noun']);
+  clock.advanceBy(1000);
+  tablet.services.backupFiles.file = phone.services.backupFiles.file;
+  await tablet.actions.importBackup();
+  await syncInTurn([tablet, phone]);
+  expect(getRecords(phone).cards.get('garden-noun').state).toBe('mastered');
+});

@@ -115,3 +115,45 @@ test('progress saved with a clock behind the last reset is not older than that r
   await stores.records.commitChanges({ cards: [createTestCard()] });
   expect(getRecords(stores).cards.get(WORD_ID).updatedAt).toBe(resetAt);
 });
+
+/** Opens the stores while every read of a key that starts with `keyPrefix` fails. */
+async function openWithFailingReads(services, keyPrefix) {
+  const { getItem } = services.keyValueStore;
+  services.keyValueStore.getItem = (key) =>
+    key.startsWith(keyPrefix) ? Promise.reject(new Error('I/O error')) : getItem(key);
+  const stores = await openTestStores(services);
+  services.keyValueStore.getItem = getItem;
+  return stores;
+}
+
+function getAnswerCount(stores) {
+  return [...getRecords(stores).dailyStats.values()][0].answers;
+}
+
+test('counts that were unreadable for one launch are not overwritten', async () => {
+  const stores = await answerAndRestart();
+  stores.actions.countUnscheduledAnswer();
+  await waitForWrites(stores);
+  const degradedStores = await openWithFailingReads(stores.services, 'dailyStats/');
+  degradedStores.actions.countUnscheduledAnswer();
+  expect(getAnswerCount(await restartStores(degradedStores))).toBe(2);
+});
+
+test('a journal that was unreadable for one launch is not replayed over later answers', async () => {
+  const stores = await openTestStores();
+  stores.services.keyValueStore.remainingWriteCount = 1;
+  stores.actions.countUnscheduledAnswer();
+  await waitForWrites(stores);
+  stores.services.keyValueStore.remainingWriteCount = Infinity;
+  const degradedStores = await openWithFailingReads(stores.services, JOURNAL_KEY);
+  degradedStores.actions.countUnscheduledAnswer();
+  degradedStores.actions.countUnscheduledAnswer();
+  expect(getAnswerCount(await restartStores(degradedStores))).toBe(2);
+});
+
+test('a reset works on a disk with no room for its journal', async () => {
+  const stores = await answerAndRestart();
+  stores.services.keyValueStore.capacity = 600;
+  stores.actions.resetProgress();
+  expect(await countAnswerRecords(await restartStores(stores))).toEqual([0, 0, 0]);
+});

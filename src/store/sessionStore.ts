@@ -3,6 +3,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { buildQuestion, type QuestionContext } from '../domain/quiz/buildQuestion';
 import { gradeResponse } from '../domain/quiz/gradeResponse';
 import type { Question, QuizMode, QuizResponse, SessionAnswer } from '../domain/quiz/question';
+import { hasBeenStudied } from '../domain/review/reviewCard';
 import { selectSessionWordIds, type SessionSource } from '../domain/review/studyQueue';
 import { getSetting } from '../domain/settings/settings';
 import type { AppStores } from './appStores';
@@ -75,7 +76,7 @@ export function createSessionStore(
       questions: wordIds.map((wordId) => buildQuestion(wordBank.getWord(wordId), mode, context)),
       questionIndex: 0,
       answers: [],
-      newWordIds: wordIds.filter((wordId) => (cards.get(wordId)?.state ?? 'new') === 'new'),
+      newWordIds: wordIds.filter((wordId) => !hasBeenStudied(cards.get(wordId))),
 
       submitResponse(response) {
         const question = getOpenQuestion();

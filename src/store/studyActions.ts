@@ -2,6 +2,7 @@ import type { TestResult } from '../domain/assessment/testResult';
 import { createTimestampAfter, formatLocalDate } from '../domain/common/dates';
 import { type DailyCounts, type DailyStat, incrementDailyStat } from '../domain/progress/dailyStat';
 import type { QuizMode } from '../domain/quiz/question';
+import { getResetAt } from '../domain/records/progressReset';
 import { PROGRESS_TYPES } from '../domain/records/records';
 import { createCard } from '../domain/review/reviewCard';
 import { scheduleReview } from '../domain/review/scheduleReview';
@@ -27,12 +28,10 @@ export function createStudyActions(
   { clock, device }: Pick<Services, 'clock' | 'device'>,
 ): StudyActions {
   function incrementCounts(increments: Partial<DailyCounts>, now: Date): DailyStat {
-    return incrementDailyStat(
-      records.state.getState().dailyStats,
-      increments,
-      device.getDeviceId(),
-      now,
-    );
+    const { dailyStats, resets } = records.state.getState();
+    // A reset starts new counters, so a backup from earlier that day adds to them.
+    const counterId = `${device.getDeviceId()}/${getResetAt(resets.values())}`;
+    return incrementDailyStat(dailyStats, increments, counterId, now);
   }
 
   function createEventFields(now: Date): { id: string; at: string; updatedAt: string } {
@@ -46,7 +45,7 @@ export function createStudyActions(
       const previousCard = cards.get(wordId);
       const askedCard = previousCard ?? createCard(wordId, now);
       // This review must win the sync merge even if the previous one came from a faster clock.
-      const lastReviewedAt = createTimestampAfter(askedCard.lastReviewedAt ?? undefined, now);
+      const lastReviewedAt = createTimestampAfter(askedCard.lastReviewedAt, now);
       const card = { ...scheduleReview(askedCard, isCorrect, now), lastReviewedAt };
       const stat = incrementCounts(
         askedCard.state === 'new' ? { answers: 1, newWords: 1 } : { answers: 1, reviews: 1 },

@@ -109,3 +109,10 @@ describe('with more articles than fit', () => {
     expect(omittedArticleCount).toBe(ARTICLE_COUNT - getRecords(tablet).articles.size);
   });
 });
+
+test('a device with a full disk does not remove synced attempts from the cloud', async () => {
+  phone.actions.recordSpeakingAttempt({ target: 'Hi', recognized: 'hi', score: 100 });
+  tablet.services.keyValueStore.capacity = 0;
+  await syncInTurn([phone, tablet]);
+  expect(cloud.values.has('attempts.all')).toBe(true);
+});

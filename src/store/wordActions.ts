@@ -22,18 +22,28 @@ export function createWordActions(records: RecordStore, clock: Clock): WordActio
     return records.state.getState().cards.get(wordId) ?? createUnscheduledCard(wordId, now);
   }
 
-  /** Saves each card as a version that wins the sync merge over the current one. */
+  /** Saves each card as the learner's latest judgement, which wins the sync merge as a review does. */
   function replaceCards(cards: readonly ReviewCard[]): void {
     const now = clock.getNow();
     const updatedCards = cards.map((card) => {
-      const { lastReviewedAt, updatedAt } = getCard(card.wordId, now);
-      return { ...card, lastReviewedAt, updatedAt: createTimestampAfter(updatedAt, now) };
+      const lastReviewedAt = createTimestampAfter(getCard(card.wordId, now).lastReviewedAt, now);
+      return { ...card, lastReviewedAt, updatedAt: lastReviewedAt };
     });
     void records.commitChanges({ cards: updatedCards });
   }
 
   return {
-    addToReview: (wordId) => replaceCards([createCard(wordId, clock.getNow())]),
+    // `lastReviewedAt` stays, so an unsynced review on another device wins over this card.
+    addToReview(wordId) {
+      const now = clock.getNow();
+      const { lastReviewedAt, updatedAt } = getCard(wordId, now);
+      const card = {
+        ...createCard(wordId, now),
+        lastReviewedAt,
+        updatedAt: createTimestampAfter(updatedAt, now),
+      };
+      void records.commitChanges({ cards: [card] });
+    },
     resetWord: (wordId) => replaceCards([createUnscheduledCard(wordId, clock.getNow())]),
     markWordsKnown(wordIds) {
       const now = clock.getNow();

@@ -4,3 +4,4 @@ export { type IconSize, iconSizes, sizes } from './sizes';
 export { type Spacing, spacing } from './spacing';
 export { fonts, type FontSize, fontSizes, type FontWeight } from './typography';
 export { useColors } from './useColors';
+export { useIsCompact } from './useIsCompact';

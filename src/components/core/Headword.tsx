@@ -18,6 +18,7 @@ export function Headword({ text, color }: { text: string; color?: ColorName }): 
   );
   return (
     <ThemedText
+      accessibilityLanguage="en-US"
       role="heading"
       testID="headword"
       size={size ?? 'lead'}

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { type ColorName, getTint, radii, spacing, useColors } from '../../theme';
 import { Icon, type IconName } from './Icon';
@@ -28,11 +28,7 @@ export function Notice({
         <ThemedText size="small" weight="medium">
           {message}
         </ThemedText>
-        {children && (
-          <Row gap="xl" isWrapping style={styles.actions}>
-            {children}
-          </Row>
-        )}
+        {children && <View style={styles.actions}>{children}</View>}
       </Column>
     </Row>
   );
@@ -40,5 +36,11 @@ export function Notice({
 
 const styles = StyleSheet.create({
   notice: { padding: spacing.md, borderRadius: radii.option },
-  actions: { marginTop: -spacing.xs, marginBottom: -spacing.md, rowGap: 0 },
+  actions: {
+    marginTop: -spacing.xs,
+    marginBottom: -spacing.md,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: spacing.xl,
+  },
 });

@@ -1,7 +1,15 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { type ColorName, iconSizes, radii, sizes, spacing, useColors } from '../../theme';
+import {
+  type ColorName,
+  iconSizes,
+  radii,
+  sizes,
+  spacing,
+  useColors,
+  useIsCompact,
+} from '../../theme';
 import { Caption } from './Caption';
 import { ResultIcon } from './ResultIcon';
 import { Column } from './Stack';
@@ -37,6 +45,7 @@ export function OptionButton({
   ...touchableProps
 }: OptionButtonProps): ReactElement {
   const colors = useColors();
+  const isCompact = useIsCompact();
   const { background, border, text: textColor } = APPEARANCES[appearance];
   const hasIcon = appearance === 'positive' || appearance === 'negative';
   return (
@@ -46,13 +55,14 @@ export function OptionButton({
       accessibilityHint={description}
       style={[
         styles.option,
+        isCompact && styles.compactOption,
         { backgroundColor: colors[background], borderColor: colors[border] },
         style,
       ]}
     >
       {leading}
       <Column isFlexible>
-        <ThemedText size="lead" weight="medium" color={textColor}>
+        <ThemedText size={isCompact ? 'body' : 'lead'} weight="medium" color={textColor}>
           {text}
         </ThemedText>
         {description !== undefined && <Caption>{description}</Caption>}
@@ -75,6 +85,12 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
     borderWidth: 2,
     borderRadius: radii.option,
+  },
+  compactOption: {
+    minHeight: sizes.touchTarget,
+    paddingLeft: spacing.md,
+    paddingRight: spacing.sm,
+    paddingVertical: spacing.xs,
   },
   iconSlot: { width: iconSizes.large, marginLeft: -spacing.sm },
 });

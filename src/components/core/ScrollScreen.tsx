@@ -2,8 +2,9 @@ import { type ReactElement, type ReactNode, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { spacing } from '../../theme';
+import { spacing, useIsCompact } from '../../theme';
 import { BrandGradient } from './BrandGradient';
+import { Divider } from './Divider';
 import { Footer } from './Footer';
 import { Column } from './Stack';
 
@@ -22,11 +23,13 @@ export function ScrollScreen({
   footer,
 }: ScrollScreenProps): ReactElement {
   const insets = useSafeAreaInsets();
+  const isCompact = useIsCompact();
   const [isScrolled, setIsScrolled] = useState(false);
   return (
     <Column isFlexible>
       {isHeaderPinned && header}
       <ScrollView
+        bounces={isHeaderPinned}
         scrollEventThrottle={32}
         onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > spacing.sm)}
       >
@@ -38,6 +41,7 @@ export function ScrollScreen({
       {isScrolled && !isHeaderPinned && (
         <BrandGradient style={[styles.statusBarBackground, { height: insets.top }]} />
       )}
+      {footer && isCompact && <Divider />}
       {footer && <Footer>{footer}</Footer>}
     </Column>
   );

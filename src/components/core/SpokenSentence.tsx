@@ -25,7 +25,7 @@ export function SpokenSentence({
   const headwordRange = findHeadwordRange(sentence, word);
   const highlight = playback.playingText === sentence ? playback.highlight : null;
   return (
-    <ThemedText {...textProps}>
+    <ThemedText accessibilityLanguage="en-US" {...textProps}>
       {tokenizeText(sentence).map((token) => {
         const isHighlighted = isTokenInRange(token, highlight);
         return (

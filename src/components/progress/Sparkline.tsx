@@ -3,7 +3,7 @@ import Svg, { Polyline } from 'react-native-svg';
 
 import { useColors } from '../../theme';
 
-const WIDTH = 96;
+const WIDTH = 80;
 const HEIGHT = 40;
 const PADDING = 3;
 

@@ -5,6 +5,7 @@ import type { ChoiceQuestion } from '../../domain/quiz/question';
 import { getSpokenText } from '../../domain/words/word';
 import { joinDetails } from '../../i18n/joinDetails';
 import { PART_OF_SPEECH_NAMES } from '../../i18n/labels';
+import { useIsCompact } from '../../theme';
 import { LevelBadge } from '../core/Badge';
 import { Caption } from '../core/Caption';
 import { Card } from '../core/Card';
@@ -31,6 +32,7 @@ export function ChoicePrompt({
   playback,
 }: ChoicePromptProps): ReactElement {
   const { t } = useLingui();
+  const isCompact = useIsCompact();
   const { word } = question;
   const wordDetails = (
     <Row>
@@ -66,7 +68,7 @@ export function ChoicePrompt({
               text={getSpokenText(word)}
               playback={playback}
               variant="filled"
-              size="feature"
+              size={isCompact ? 'large' : 'feature'}
             />
             <SpeedChip rate={playback.rate} onChange={playback.setRate} />
           </Row>

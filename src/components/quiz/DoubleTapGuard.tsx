@@ -17,8 +17,13 @@ export function DoubleTapGuard({
     const timer = setTimeout(() => setIsActive(true), DOUBLE_TAP_INTERVAL_MS);
     return () => clearTimeout(timer);
   }, []);
+  // A flattened view would reinsert its children, which takes the focus from a text input.
   return (
-    <Column isFlexible={isFlexible} style={{ pointerEvents: isActive ? 'auto' : 'none' }}>
+    <Column
+      collapsable={false}
+      isFlexible={isFlexible}
+      style={{ pointerEvents: isActive ? 'auto' : 'none' }}
+    >
       {children}
     </Column>
   );

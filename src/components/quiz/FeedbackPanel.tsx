@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
-import { radii, spacing, useColors } from '../../theme';
+import { radii, spacing, useColors, useIsCompact } from '../../theme';
 import { Button } from '../core/Button';
 import { Caption } from '../core/Caption';
 import { Footer } from '../core/Footer';
@@ -40,6 +40,7 @@ export function FeedbackPanel({
 }: FeedbackPanelProps): ReactElement {
   const { t } = useLingui();
   const colors = useColors();
+  const isCompact = useIsCompact();
   const color = isCorrect ? 'primaryText' : 'error';
   const slideProgress = useAnimatedRatio(1, SLIDE_MS);
   const slideStyle = useAnimatedStyle(() => ({
@@ -56,7 +57,7 @@ export function FeedbackPanel({
         slideStyle,
       ]}
     >
-      <ScrollView contentContainerStyle={styles.content}>
+      <ScrollView contentContainerStyle={[styles.content, isCompact && styles.compactContent]}>
         <Row isWrapping justify="space-between">
           <Row gap="xs">
             <ResultIcon isCorrect={isCorrect} />
@@ -90,4 +91,5 @@ export function FeedbackPanel({
 const styles = StyleSheet.create({
   panel: { maxHeight: '52%', borderTopLeftRadius: radii.sheet, borderTopRightRadius: radii.sheet },
   content: { gap: spacing.sm, padding: spacing.lg, paddingBottom: spacing.xs },
+  compactContent: { gap: 0, paddingBottom: 0 },
 });

@@ -30,6 +30,7 @@ export function GapPrompt({
     <Card>
       <View style={styles.layers}>
         <ThemedText
+          accessibilityLanguage="en-US"
           aria-hidden={isAnswered}
           aria-label={textBefore + spokenGap + textAfter}
           size="heading"
@@ -41,6 +42,7 @@ export function GapPrompt({
           {textAfter}
         </ThemedText>
         <ThemedText
+          accessibilityLanguage="en-US"
           aria-hidden={!isAnswered}
           size="heading"
           weight="medium"

@@ -58,6 +58,7 @@ export function LetterCells({
         onSubmitEditing={onSubmit}
         maxLength={MAXIMUM_ANSWER_LENGTH}
         autoFocus
+        keyboardType="ascii-capable"
         autoCapitalize="none"
         autoComplete="off"
         autoCorrect={false}

@@ -49,6 +49,7 @@ export function MultipleChoice({
           key={option}
           testID="answer-option"
           text={option}
+          accessibilityLanguage={choices.language ?? 'en-US'}
           {...describeOption(option, optionIndex)}
           disabled={isAnswered}
           onPress={() => onSelect(optionIndex)}

@@ -1,8 +1,7 @@
 import { type ReactElement, type ReactNode, useEffect, useRef, useState } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { spacing } from '../../theme';
-import { Row } from '../core/Stack';
+import { spacing, useIsCompact } from '../../theme';
 import { ThemedText } from '../core/ThemedText';
 
 export interface QuestionLayoutProps {
@@ -22,6 +21,7 @@ export function QuestionLayout({
   children,
   visibleOffset = 0,
 }: QuestionLayoutProps): ReactElement {
+  const isCompact = useIsCompact();
   const scrollViewRef = useRef<ScrollView>(null);
   const scrollOffsetRef = useRef(0);
   const [viewportHeight, setViewportHeight] = useState(Infinity);
@@ -42,14 +42,19 @@ export function QuestionLayout({
           scrollOffsetRef.current = nativeEvent.contentOffset.y;
         }}
         onLayout={({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height)}
-        contentContainerStyle={styles.content}
+        contentContainerStyle={[styles.content, isCompact && styles.compactContent]}
       >
-        <Row isWrapping gap="none" justify="space-between">
-          <ThemedText role="heading" weight="semibold" color="textMuted">
+        <View style={styles.header}>
+          <ThemedText
+            role="heading"
+            size={isCompact ? 'small' : 'body'}
+            weight="semibold"
+            color="textMuted"
+          >
             {instruction}
           </ThemedText>
           {headerAction}
-        </Row>
+        </View>
         {children}
       </ScrollView>
       {footer}
@@ -63,5 +68,13 @@ const styles = StyleSheet.create({
     gap: spacing.sm + 2,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,
+  },
+  compactContent: { gap: 6, paddingTop: spacing.xs },
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
   },
 });

@@ -5,6 +5,7 @@ import { Caption } from '../core/Caption';
 import { IconButton } from '../core/IconButton';
 import { ProgressBar } from '../core/ProgressBar';
 import { Column } from '../core/Stack';
+import { useAnnouncement } from '../core/useAnnouncement';
 
 interface QuizToolbarProps {
   questionIndex: number;
@@ -21,14 +22,13 @@ export function QuizToolbar({
 }: QuizToolbarProps): ReactElement {
   const { t } = useLingui();
   const questionNumber = questionIndex + 1;
+  const progressLabel = t`Question ${questionNumber} of ${questionCount}`;
+  useAnnouncement(progressLabel);
   return (
     <>
       <IconButton icon="close" label={t`Close`} onPress={onClose} />
       <Column isFlexible>
-        <ProgressBar
-          ratio={answerCount / questionCount}
-          label={t`Question ${questionNumber} of ${questionCount}`}
-        />
+        <ProgressBar ratio={answerCount / questionCount} label={progressLabel} />
       </Column>
       <Caption weight="semibold">{`${questionNumber}/${questionCount}`}</Caption>
     </>

@@ -9,7 +9,11 @@ export function TextPrompt({ text, header }: { text: string; header?: ReactNode 
   return (
     <Card gap="sm">
       {header}
-      <ThemedText size={text.length > LONG_PROMPT_LENGTH ? 'lead' : 'heading'} weight="medium">
+      <ThemedText
+        accessibilityLanguage="en-US"
+        size={text.length > LONG_PROMPT_LENGTH ? 'lead' : 'heading'}
+        weight="medium"
+      >
         {text}
       </ThemedText>
     </Card>

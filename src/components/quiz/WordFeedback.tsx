@@ -1,7 +1,8 @@
-import type { ReactElement } from 'react';
+import { Fragment, type ReactElement } from 'react';
 
 import type { Question } from '../../domain/quiz/question';
 import { getSpokenText, type MeaningLanguage } from '../../domain/words/word';
+import { useIsCompact } from '../../theme';
 import { ListenButton, type PlaybackControls } from '../core/ListenButton';
 import { RowGroup } from '../core/RowGroup';
 import { SpokenSentence } from '../core/SpokenSentence';
@@ -22,6 +23,7 @@ export function WordFeedback({
   playback,
   onOpenWord,
 }: WordFeedbackProps): ReactElement {
+  const Container = useIsCompact() ? Fragment : RowGroup;
   const [, sentence] = word.examples;
   return (
     <>
@@ -34,7 +36,7 @@ export function WordFeedback({
           playback={playback}
         />
       )}
-      <RowGroup>
+      <Container>
         <Row gap="md">
           <ListenButton
             text={kind === 'arrange' ? sentence : getSpokenText(word)}
@@ -44,7 +46,7 @@ export function WordFeedback({
             <WordSummaryRow word={word} language={language} onPress={onOpenWord} />
           </Column>
         </Row>
-      </RowGroup>
+      </Container>
     </>
   );
 }

@@ -20,6 +20,7 @@ export function WordTile({
   return (
     <Touchable
       {...touchableProps}
+      accessibilityLanguage="en-US"
       label={text}
       aria-hidden={isPlaceholder}
       style={[

@@ -26,6 +26,7 @@ export const ArticleParagraph = memo(function ArticleParagraph({
   const colors = useColors();
   return (
     <ThemedText
+      accessibilityLanguage="en-US"
       size="reading"
       onLayout={({ nativeEvent }) => onLayout(paragraph, nativeEvent.layout)}
     >
@@ -41,7 +42,7 @@ export const ArticleParagraph = memo(function ArticleParagraph({
             role="link"
             onPress={() => onPressWord(paragraph, tokenIndex)}
             style={[
-              isLearning && [styles.learning, { textDecorationColor: colors.primary }],
+              isLearning && [styles.learning, { color: colors.primaryText }],
               isHighlighted && { backgroundColor: colors.highlight },
             ]}
           >

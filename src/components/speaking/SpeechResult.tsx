@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 
 import { PASSING_SPEECH_SCORE } from '../../domain/quiz/gradeResponse';
 import type { SpeechAssessment } from '../../domain/speaking/assessSpeech';
+import { useIsCompact } from '../../theme';
 import { Caption } from '../core/Caption';
 import { CharacterDiff } from '../core/CharacterDiff';
 import { Divider } from '../core/Divider';
@@ -14,13 +15,15 @@ import { ThemedText } from '../core/ThemedText';
 import { useAnnouncement } from '../core/useAnnouncement';
 import { WordDifferenceNote } from './WordDifferenceNote';
 
-export function SpeechResult({
-  assessment,
-  playback,
-}: {
+interface SpeechResultProps {
   assessment: SpeechAssessment;
   playback: PlaybackControls;
-}): ReactElement {
+  /** On a small screen they come before the notes, so that they stay in view. */
+  actions?: ReactElement;
+}
+
+export function SpeechResult({ assessment, playback, actions }: SpeechResultProps): ReactElement {
+  const isCompact = useIsCompact();
   const { t } = useLingui();
   const { score, diff, differences, target, recognized } = assessment;
   const differenceCount = differences.length;
@@ -60,9 +63,11 @@ export function SpeechResult({
         <Caption>{t`We heard`}</Caption>
         <ThemedText>{`“${recognized}”`}</ThemedText>
       </Column>
+      {isCompact && actions}
       {differences.map((difference, index) => (
         <WordDifferenceNote key={index} difference={difference} />
       ))}
+      {!isCompact && actions}
     </>
   );
 }

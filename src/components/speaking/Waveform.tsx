@@ -1,20 +1,20 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { radii, spacing, useColors } from '../../theme';
+import { radii, spacing, useColors, useIsCompact } from '../../theme';
 
 const BAR_COUNT = 31;
 const BAR_WIDTH = 5;
-const MAXIMUM_HEIGHT = 60;
 
 /** Draws the latest microphone `levels`, each from 0 to 1, with the newest on the right. */
 export function Waveform({ levels }: { levels: readonly number[] }): ReactElement {
   const colors = useColors();
+  const maximumHeight = useIsCompact() ? 36 : 64;
   return (
-    <View aria-hidden style={styles.waveform}>
+    <View aria-hidden style={[styles.waveform, { height: maximumHeight }]}>
       {Array.from({ length: BAR_COUNT }, (_, barIndex) => {
         const level = levels[levels.length - BAR_COUNT + barIndex];
-        const height = BAR_WIDTH + (level ?? 0) * (MAXIMUM_HEIGHT - BAR_WIDTH);
+        const height = BAR_WIDTH + (level ?? 0) * (maximumHeight - BAR_WIDTH);
         return (
           <View
             key={barIndex}
@@ -31,6 +31,6 @@ export function Waveform({ levels }: { levels: readonly number[] }): ReactElemen
 }
 
 const styles = StyleSheet.create({
-  waveform: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, height: MAXIMUM_HEIGHT },
+  waveform: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   bar: { width: BAR_WIDTH, borderRadius: radii.pill },
 });

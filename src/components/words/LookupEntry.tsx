@@ -55,7 +55,7 @@ export function LookupEntry({
             <Chip
               key={other.id}
               text={joinDetails(
-                other.headword,
+                other.headword !== word.headword && other.headword,
                 getTranslation(other, language) ?? t(PART_OF_SPEECH_NAMES[other.pos]),
               )}
               onPress={() => onSelectWord(other)}

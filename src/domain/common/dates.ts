@@ -29,7 +29,10 @@ export function addCalendarDays(localDate: string, dayCount: number): string {
 }
 
 /** Returns `now`, or 1 ms after `previousTimestamp` if the clock has not passed it. */
-export function createTimestampAfter(previousTimestamp: string | undefined, now: Date): string {
-  const minimumTime = previousTimestamp === undefined ? 0 : Date.parse(previousTimestamp) + 1;
+export function createTimestampAfter(
+  previousTimestamp: string | null | undefined,
+  now: Date,
+): string {
+  const minimumTime = previousTimestamp ? Date.parse(previousTimestamp) + 1 : 0;
   return new Date(Math.max(now.getTime(), minimumTime)).toISOString();
 }

@@ -37,15 +37,15 @@ function addCounts(first: DailyCounts, second: DailyCounts): DailyCounts {
   };
 }
 
-/** Returns the stat of `deviceId` for the local date of `now`, with `increments` added. */
+/** Returns the stat of `counterId` for the local date of `now`, with `increments` added. */
 export function incrementDailyStat(
   dailyStats: DailyStatsById,
   increments: Partial<DailyCounts>,
-  deviceId: string,
+  counterId: string,
   now: Date,
 ): DailyStat {
   const date = formatLocalDate(now);
-  const id = `${date}/${deviceId}`;
+  const id = `${date}/${counterId}`;
   const counts = addCounts(dailyStats.get(id) ?? ZERO_COUNTS, { ...ZERO_COUNTS, ...increments });
   return { id, date, ...counts, updatedAt: now.toISOString() };
 }

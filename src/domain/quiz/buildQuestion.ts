@@ -29,8 +29,9 @@ function buildMeaningChoices(word: Word, context: QuestionContext): Choices {
       (candidate) => getTranslation(candidate, context.language),
       context,
     );
-    if (labels.length === DISTRACTOR_COUNT)
-      return createChoices(translation, labels, context.random);
+    if (labels.length === DISTRACTOR_COUNT) {
+      return { ...createChoices(translation, labels, context.random), language: context.language };
+    }
   }
   const definitions = pickDistractorLabels(word, (candidate) => candidate.definition, context);
   return createChoices(word.definition, definitions, context.random);

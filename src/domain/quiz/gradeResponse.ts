@@ -1,20 +1,20 @@
 import { createPhraseKey } from '../reading/lookupKey';
-import { convertToAmericanSpelling } from '../speaking/spellingVariants';
+import { convertToAmericanSpelling } from '../words/spellingVariants';
 import type { Word } from '../words/word';
 import type { Question, QuizResponse } from './question';
 import { areTilesEqual } from './tiles';
 
 export const PASSING_SPEECH_SCORE = 70;
 
-/** Accepts the headword and its British spellings, but no inflection. */
-function isAcceptedSpelling(word: Word, typedText: string): boolean {
-  const typedKey = createPhraseKey(typedText);
-  const headwordKey = createPhraseKey(word.headword);
-  const isListedForm = word.lookupForms.some((form) => createPhraseKey(form) === typedKey);
-  return (
-    typedKey === headwordKey ||
-    (isListedForm && convertToAmericanSpelling(typedKey) === convertToAmericanSpelling(headwordKey))
-  );
+function normalizeSpelling(text: string): string {
+  return convertToAmericanSpelling(createPhraseKey(text)).replaceAll(' ', '');
+}
+
+/** Accepts the headword with any hyphenation and in its British spellings, but no inflection. */
+function isAcceptedSpelling({ headword }: Word, typedText: string): boolean {
+  // Normalization merges -ise with -ize, but "surprize" is no spelling of "surprise".
+  const hasExtraZ = /z/i.test(typedText) && !headword.toLowerCase().includes('z');
+  return !hasExtraZ && normalizeSpelling(typedText) === normalizeSpelling(headword);
 }
 
 export function gradeResponse(question: Question, response: QuizResponse): boolean {

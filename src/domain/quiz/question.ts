@@ -1,5 +1,5 @@
 import type { TextRange } from '../reading/tokenizeText';
-import type { Word } from '../words/word';
+import type { MeaningLanguage, Word } from '../words/word';
 
 export const QUIZ_MODES = ['wt', 'dw', 'blank', 'arrange', 'listen', 'speak'] as const;
 export const DISTRACTOR_COUNT = 3;
@@ -9,6 +9,8 @@ export type QuizMode = (typeof QUIZ_MODES)[number];
 export interface Choices {
   options: string[];
   answerIndex: number;
+  /** Set where the options are translations. */
+  language?: MeaningLanguage;
 }
 
 export interface GapSentence {

@@ -7,11 +7,8 @@ import {
   findBestQuizResults,
   listUserArticles,
 } from './article';
-import {
-  type ArticleLibrary,
-  estimateKnownRatio,
-  estimateReadingMinutes,
-} from './vocabularyProfile';
+import type { ArticleLibrary } from './articleLibrary';
+import { estimateKnownRatio, estimateReadingMinutes } from './vocabularyProfile';
 
 export interface ArticleOverview {
   article: Article;

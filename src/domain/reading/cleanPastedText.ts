@@ -1,21 +1,24 @@
 import type { WordBank } from '../words/wordBank';
-import { INVISIBLE_CHARACTERS } from './lookupKey';
+import { removeInvisibleCharacters } from './lookupKey';
 import { splitParagraphs } from './splitParagraphs';
 import { type Token, tokenizeText } from './tokenizeText';
 
-const INVISIBLE_CHARACTER = new RegExp(`[${INVISIBLE_CHARACTERS}]`, 'g');
-const LEADING_QUOTE_MARKS = /^(?:>+\s+)+/;
+const LEADING_QUOTE_MARKS = /^>[\s>]*/;
+
+/** Tells "govern-ment" from a compound such as "well-known", whose parts are all words. */
+function isSplitWord(lookupKey: string, wordBank: WordBank): boolean {
+  const parts = lookupKey.split('-');
+  const isWord = (key: string): boolean => wordBank.findWordIds(key).length > 0;
+  return parts.length > 1 && (isWord(parts.join('')) || !parts.every(isWord));
+}
 
 function cleanToken({ text, lookupKey }: Token, wordBank: WordBank): string {
   if (lookupKey === null) return text.replace(/[\r\n][\s>]*/g, ' ').replace(/\s+/g, ' ');
-  const visibleText = text
-    .replace(INVISIBLE_CHARACTER, '')
+  const visibleText = removeInvisibleCharacters(text)
     .replace(/[\s>]/g, '')
     .replaceAll('´', '’')
     .normalize('NFKC');
-  const isSplitWord =
-    lookupKey.includes('-') && wordBank.findWordIds(lookupKey.replaceAll('-', '')).length > 0;
-  return isSplitWord ? visibleText.replace(/[\u2010-]/g, '') : visibleText;
+  return isSplitWord(lookupKey, wordBank) ? visibleText.replace(/[\u2010-]/g, '') : visibleText;
 }
 
 /**

@@ -18,6 +18,8 @@ test.each([
   ['‘We won’t sing’', 'won', 'will'],
   ['‘We won’t sing’', 'sing', 'sing'],
   ["you shouldn't've", 'should', 'should'],
+  ['thats it', 'thats', 'that'],
+  ['I learnt it', 'learnt', 'learn'],
   ['i dont care', 'dont', 'do'],
   ['Protect the en\u00ADviron\u00ADment.', 'viron', 'environment'],
   ['a new govern-\nment plan', 'govern', 'government'],

@@ -9,13 +9,16 @@ const APOSTROPHE = new RegExp(`[${APOSTROPHES}]`, 'g');
 const HYPHEN = new RegExp(`[${HYPHENS}]`, 'g');
 const LATIN_DIACRITIC = /[\u0300-\u036F]/g;
 
+export function removeInvisibleCharacters(text: string): string {
+  return text.replace(INVISIBLE_CHARACTER, '');
+}
+
 /** Removes the differences of case, accents, ligatures, width and typography. */
 export function foldText(text: string): string {
-  return text
+  return removeInvisibleCharacters(text)
     .replace(APOSTROPHE, "'")
     .normalize('NFKD')
     .replace(LATIN_DIACRITIC, '')
-    .replace(INVISIBLE_CHARACTER, '')
     .replace(HYPHEN, '-')
     .toLowerCase()
     .replaceAll('œ', 'oe')

@@ -1,9 +1,10 @@
 import { removeDuplicates } from '../common/arrays';
-import { convertToAmericanSpelling } from '../speaking/spellingVariants';
+import { convertToAmericanSpelling } from '../words/spellingVariants';
 import { expandContraction } from './contractions';
 
-/** Negative contractions as people type them in chats: "dont", "isnt". */
-const MISSING_APOSTROPHE = /^(do|does|did|is|are|was|were|has|have|had|could|would|should)nt$/;
+/** Contractions as people type them in chats: "dont", "im", "thats". */
+const MISSING_APOSTROPHE =
+  /^((?:do|does|did|is|are|was|were|has|have|had|ca|wo|could|would|should)n(?=t)|(?:i|you|we|they)(?=m$|ve|re)|(?:that|what|there|he|she)(?=s))(t|m|ve|re|s)$/;
 
 /**
  * Resolves `lookupKey` through `findExact`, which reads the lookup index. A key that is not in the
@@ -24,12 +25,12 @@ export function resolveLookupKey(
 
   const exactWordIds = findExact(lookupKey);
   if (exactWordIds.length > 0) return exactWordIds;
-  if (lookupKey.endsWith("'s")) return resolveParts([lookupKey.slice(0, -2)]);
+  if (lookupKey.endsWith("'s")) return resolveParts([lookupKey.replaceAll(/'s\b/g, '')]);
 
   const isPhrase = lookupKey.includes(' ');
   const [expansion] = isPhrase
     ? []
-    : expandContraction(lookupKey.replace(MISSING_APOSTROPHE, "$1n't"));
+    : expandContraction(lookupKey.replace(MISSING_APOSTROPHE, "$1'$2"));
   return expansion === undefined
     ? findExact(convertToAmericanSpelling(lookupKey))
     : removeDuplicates(expansion.split(' ').flatMap(findExact));

@@ -7,8 +7,12 @@ import { INVISIBLE_CHARACTERS } from './lookupKey';
 import { CONTEXT_LENGTH, findParagraphBoundaries, splitAtIndexes } from './splitParagraphs';
 import type { TextSpan } from './tokenizeText';
 
-/** Final punctuation with the closing quotes and whitespace after it. */
-const TERMINATOR = new RegExp(`[.!?…。！？]+["'”’»)\\]」]*[\\s${INVISIBLE_CHARACTERS}]*`, 'g');
+const CITATION_OR_EMOJI = '\\[\\w{1,3}\\]|[¹²³⁰-⁹\\u2600-\\u27BF\\uD800-\\uDFFF\\uFE0F\\u200D]';
+/** Final punctuation with the closing quotes, citations, emoji and whitespace after it. */
+const TERMINATOR = new RegExp(
+  `[.!?…。！？]+["'”’»)\\]」]*(?:${CITATION_OR_EMOJI})*[\\s${INVISIBLE_CHARACTERS}]*`,
+  'g',
+);
 const CJK_TERMINATOR = /[。！？]/;
 const CLOSING_MARK = /["'”’»)\]]/;
 const ELLIPSIS = /\.\.|…/;

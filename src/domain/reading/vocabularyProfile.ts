@@ -1,8 +1,7 @@
 import { groupItems, sumNumbers } from '../common/arrays';
-import type { CardsByWordId } from '../review/reviewCard';
+import { type CardsByWordId, hasBeenStudied } from '../review/reviewCard';
 import { type Level, LEVELS } from '../words/level';
 import type { WordBank } from '../words/wordBank';
-import type { CuratedArticle } from './article';
 import { listWordTokens } from './tokenizeText';
 
 const LEARNER_WORDS_PER_MINUTE = 110;
@@ -19,12 +18,6 @@ export interface VocabularyProfile {
   wordCount: number;
   /** Names and other words outside the bank are left out. */
   occurrences: WordOccurrence[];
-}
-
-export interface ArticleLibrary {
-  listArticles(): readonly CuratedArticle[];
-  /** Returns the cached profile of a curated or pasted `body`. */
-  getProfile(body: string): VocabularyProfile;
 }
 
 export function buildVocabularyProfile(body: string, wordBank: WordBank): VocabularyProfile {
@@ -51,7 +44,7 @@ export function estimateKnownRatio(
   studyLevel: Level,
 ): number {
   const lowerLevels = LEVELS.slice(0, LEVELS.indexOf(studyLevel));
-  const isStudied = (wordId: string): boolean => (cards.get(wordId)?.state ?? 'new') !== 'new';
+  const isStudied = (wordId: string): boolean => hasBeenStudied(cards.get(wordId));
   const knownOccurrences = occurrences.filter(
     ({ wordIds, lowestLevel }) => lowerLevels.includes(lowestLevel) || wordIds.some(isStudied),
   );

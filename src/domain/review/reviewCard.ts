@@ -73,6 +73,11 @@ export function isScheduled(card: ReviewCard): boolean {
   return card.dueAt !== UNSCHEDULED_DUE_AT;
 }
 
+/** False for a word that is only added to review, although its status is `learning`. */
+export function hasBeenStudied(card: ReviewCard | undefined): boolean {
+  return card !== undefined && card.state !== 'new';
+}
+
 export function getWordStatus(card: ReviewCard | undefined): WordStatus {
   if (!card || !isScheduled(card)) return 'new';
   return card.state === 'mastered' ? 'mastered' : 'learning';

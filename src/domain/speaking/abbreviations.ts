@@ -44,6 +44,8 @@ const OTHER_READINGS = {
   ft: ['feet', 'foot'],
   mph: ['miles per hour', 'miles an hour'],
   kph: ['kilometers per hour', 'kilometers an hour'],
+
+  x: ['times', 'by'],
   sq: ['square'],
   c: ['celsius'],
   f: ['fahrenheit'],

@@ -48,7 +48,10 @@ function chooseClosestReadings(
       }
     }
   });
-  return bestChoices;
+  // A change in one part can make another reading of an earlier part the closest.
+  return bestChoices === initialChoices
+    ? bestChoices
+    : chooseClosestReadings(parts, bestChoices, otherChoices);
 }
 
 /** Lists each sequence of adjacent `words` that `otherWords` contains as one word. */
@@ -85,8 +88,10 @@ export function alignSpokenWords(targetText: string, recognizedText: string): Al
   const recognizedParts = parseReadings(recognizedText);
   const initialTarget = chooseInitialReadings(targetParts, recognizedParts);
   const initialRecognized = chooseInitialReadings(recognizedParts, targetParts);
-  const recognized = chooseClosestReadings(recognizedParts, initialRecognized, initialTarget);
-  const targetWords = splitWords(chooseClosestReadings(targetParts, initialTarget, recognized));
+  const closerRecognized = chooseClosestReadings(recognizedParts, initialRecognized, initialTarget);
+  const target = chooseClosestReadings(targetParts, initialTarget, closerRecognized);
+  const recognized = chooseClosestReadings(recognizedParts, closerRecognized, target);
+  const targetWords = splitWords(target);
   return alignSequences(
     targetWords,
     matchCompoundSpacing(splitWords(recognized), targetWords),

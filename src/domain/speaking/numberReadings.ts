@@ -110,7 +110,7 @@ export function listDecimalReadings(integerDigits: string, fractionDigits: strin
     ),
     ...combineReadings(
       integerReadings.filter(Boolean),
-      fractionDigits === '5' ? ['and a half'] : pairReadings,
+      { '5': ['and a half'], '00': ["o'clock", ''] }[fractionDigits] ?? pairReadings,
     ),
   ];
 }

@@ -55,10 +55,12 @@ const READING_RULES: readonly ReadingRule[] = [
   { pattern: /(\d+)(?:st|nd|rd|th)\b/y, listReadings: listOrdinalReadings },
   { pattern: /(\d+0)'?s\b/y, listReadings: listDecadeReadings },
   { pattern: /(\d+)\.(\d+)/y, listReadings: listDecimalReadings },
+  { pattern: /1(?= (?:hundred|thousand|[mb]illion|trillion))/y, listReadings: () => ['one', 'a'] },
   { pattern: /(\d+)/y, listReadings: listIntegerReadings },
   { pattern: /(?:^|\s)[-−](?=\d)/y, listReadings: () => ['minus', 'negative'] },
-  { pattern: /\b[-–](?=\d)/y, listReadings: () => ['', 'to'] },
+  { pattern: /\b ?[-–−] ?(?=\d)/y, listReadings: () => ['', 'to', 'minus'] },
   { pattern: /no\.(?= ?\d)/y, listReadings: () => ['number', 'no'] },
+  { pattern: /(?<=\d ?)in\b/y, listReadings: () => ['in', 'inches', 'inch'] },
   { pattern: /km\/h\b/y, listReadings: () => listWordReadings('kph') },
   {
     pattern: /((?:[a-z]\.)+[a-z])\b/y,
@@ -80,9 +82,9 @@ function matchRule(text: string, startIndex: number): { readings: Readings; endI
 
 /** Lowercases `text`, drops its punctuation, and lists the readings of each remaining part. */
 export function parseReadings(text: string): Readings[] {
-  const foldedText = foldText(text.replace(/[¼-¾⅐-⅞]/g, ' $&'))
+  const foldedText = foldText(text.replace(/[¼-¾⅐-⅞]/g, ' $&').replace(/([a-z]+)²/g, 'square $1'))
     .replace(/(\d),(?=\d{3}(?!\d))/g, '$1')
-    .replace(/(^|\s)\.(?=\d)/g, ' 0.');
+    .replace(/(^|[\s$£€])\.(?=\d)/g, '$1 0.');
   const parts: Readings[] = [];
   let startIndex = 0;
   while (startIndex < foldedText.length) {

@@ -45,7 +45,7 @@ export function listPriceReadings({
   const isOne = integerDigits === '1' && scale === '';
   // The singular also follows other amounts, as in "a five dollar bill".
   const units = isOne ? [currency.singular] : [currency.plural, currency.singular];
-  const amounts = isOne ? ['one', 'a'] : listIntegerReadings(integerDigits);
+  const amounts = integerDigits === '1' ? ['one', 'a'] : listIntegerReadings(integerDigits);
   const scales = [SCALE_BY_ABBREVIATION[scale] ?? scale];
   const subunitCount = Number(fractionDigits);
   if (subunitCount === 0) return combineReadings(amounts, scales, units);

@@ -4,6 +4,8 @@ import { scoreSpeech } from './scoreSpeech';
 
 const EQUIVALENT_TEXTS = {
   currencies: [
+    ['It costs fifty cents.', 'it costs $.50'],
+    ['It costs a million dollars.', 'it costs $1 million'],
     ['It costs $5', 'it costs five dollars'],
     ['It costs $1.', 'it costs one dollar'],
     ['It costs a dollar.', 'it costs $1'],
@@ -16,6 +18,7 @@ const EQUIVALENT_TEXTS = {
     ['They raised €2.5bn.', 'they raised two and a half billion euros'],
   ],
   times: [
+    ["We meet at six o'clock.", 'we meet at 6.00'],
     ['We meet at 3:30.', 'we meet at three thirty'],
     ['We meet at half past three.', 'we meet at 3:30'],
     ['It is a quarter to one.', 'it is 12:45'],
@@ -25,6 +28,7 @@ const EQUIVALENT_TEXTS = {
     ['Call me at 9 p.m.', 'call me at 9:00 p m'],
   ],
   cardinals: [
+    ['It has a million users.', 'it has 1 million users'],
     ['She is forty-two.', 'she is 42'],
     ['We sold 1,250 books.', 'we sold one thousand two hundred and fifty books'],
     ['I have a hundred ideas.', 'I have 100 ideas'],
@@ -49,6 +53,10 @@ const EQUIVALENT_TEXTS = {
     ['Add two and a half cups.', 'add 2½ cups'],
   ],
   'units and symbols': [
+    ['Ten minus four equals six.', '10 - 4 = 6'],
+    ['Two times three.', '2 x 3'],
+    ['It is twelve inches long.', 'it is 12 in long'],
+    ['It is fifty square meters.', 'it is 50 m²'],
     ['We ran five kilometers.', 'we ran 5km'],
     ['It is twenty degrees Celsius.', 'it is 20°C'],
     ['Drive at sixty miles an hour.', 'drive at 60 mph'],
@@ -73,6 +81,7 @@ const EQUIVALENT_TEXTS = {
     ['I ate the pears.', 'I 8 the pairs'],
   ],
   'spelling variants': [
+    ['I learned and maneuvered.', 'I learnt and manoeuvred'],
     ['Red is my favorite color.', 'red is my favourite colour'],
     ['The traveler organized the center.', 'the traveller organised the centre'],
     ['Send an email every day.', 'send an e-mail everyday'],
@@ -118,6 +127,17 @@ test.each([
     (character) => character.status === status,
   );
   expect(characters.map(({ char }) => char).join('')).toBe(expectedText);
+});
+
+test('a sentence that joins any two equivalent pairs scores 100', () => {
+  const anyPair = constantFrom(...Object.values(EQUIVALENT_TEXTS).flat());
+  assert(
+    property(anyPair, anyPair, (first, second) => {
+      expect(
+        scoreSpeech(`${first[0]} Then ${second[0]}`, `${first[1]} then ${second[1]}`).score,
+      ).toBe(100);
+    }),
+  );
 });
 
 const anyText = oneof(

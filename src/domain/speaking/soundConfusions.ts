@@ -49,7 +49,12 @@ export function findSpellingConfusion(
   recognizedWord: string,
 ): SoundConfusion | null {
   const transcribeConsonants = (word: string): string =>
-    word.replaceAll('th', 'θ').replaceAll('sh', 'ʃ').replaceAll('ch', 'tʃ');
+    word
+      .replace(/ed$/, 'd')
+      .replace(/e$/, '')
+      .replaceAll('th', 'θ')
+      .replaceAll('sh', 'ʃ')
+      .replaceAll('ch', 'tʃ');
   return findSoundConfusion(
     transcribeConsonants(expectedWord),
     transcribeConsonants(recognizedWord),

@@ -1,6 +1,6 @@
 import { getItemAt } from '../common/arrays';
+import { convertToAmericanSpelling } from '../words/spellingVariants';
 import { HOMOPHONE_GROUPS } from './homophones';
-import { convertToAmericanSpelling } from './spellingVariants';
 
 /** A stem needs three letters: "is" is not the plural of "I", nor "his" of "hi". */
 const PLURAL = /^(.{3,})s$/;

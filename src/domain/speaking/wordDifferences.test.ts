@@ -10,6 +10,8 @@ test.each([
   ['ship', 'sheep', 'shortI'],
   ['sheep', 'ship', 'longE'],
   ['card', 'car', 'finalConsonant'],
+  ['walked', 'walk', 'finalConsonant'],
+  ['ships', 'chips', 'sh'],
   ['garden', 'window', null],
 ])('"%s" heard as "%s" has the confusion %s', (expected, recognized, confusion) => {
   expect(listWordDifferences(expected, recognized, fullWordBank)).toEqual([

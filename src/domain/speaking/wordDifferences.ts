@@ -6,12 +6,17 @@ export interface WordDifference extends WordPair {
   confusion: SoundConfusion | null;
 }
 
+/** A regular plural gets the IPA of its headword plus the ending. */
 function findIpa(spokenWord: string, wordBank: WordBank): string | undefined {
-  return wordBank.findWords(spokenWord).find((word) => word.headword.toLowerCase() === spokenWord)
-    ?.ipa;
+  const words = wordBank.findWords(spokenWord);
+  const singular = words.find(({ headword }) => `${headword}s` === spokenWord);
+  return (
+    words.find(({ headword }) => headword.toLowerCase() === spokenWord)?.ipa ??
+    (singular && `${singular.ipa}s`)
+  );
 }
 
-/** The bank has the IPA of headwords only, so inflections ("lice") are compared by spelling. */
+/** The bank has the IPA of headwords only, so other forms ("lice") are compared by spelling. */
 function findConfusion(
   { expected, recognized }: WordPair,
   wordBank: WordBank,

@@ -59,8 +59,8 @@ export function parseBackup(text: string): RecordLists | BackupProblem {
 }
 
 /**
- * Selects the backup records that win the sync merge, plus deleted articles. Restored progress and
- * undeleted articles get a new `updatedAt`, so that an earlier reset or tombstone does not drop them.
+ * Merges each backup record with its local version, and undeletes articles. Progress and undeleted
+ * articles get a new `updatedAt`, so that no earlier reset or tombstone drops them, even an unsynced one.
  */
 export function selectRestoredRecords(
   local: RecordMaps,
@@ -69,9 +69,11 @@ export function selectRestoredRecords(
 ): RecordLists {
   const updatedAt = now.toISOString();
   const restored = createRecordLists((type) =>
-    backup[type]
-      .filter((record) => isNewerRecord(type, record, local[type].get(getRecordId(record))))
-      .map((record) => (PROGRESS_TYPES.includes(type) ? { ...record, updatedAt } : record)),
+    backup[type].map((record) => {
+      const localRecord = local[type].get(getRecordId(record));
+      const winner = localRecord && isNewerRecord(type, localRecord, record) ? localRecord : record;
+      return PROGRESS_TYPES.includes(type) ? { ...winner, updatedAt } : winner;
+    }),
   );
   const undeletedArticles = backup.articles.flatMap((article) => {
     const localArticle = local.articles.get(article.id);

@@ -47,6 +47,19 @@ export function isNewerRecord<Type extends RecordType>(
   return order > 0;
 }
 
+/** Keeps the newest version of each id in `records`. */
+export function indexNewestRecords<Type extends RecordType>(
+  type: Type,
+  records: readonly RecordByType[Type][],
+): Map<string, RecordByType[Type]> {
+  const recordsById = new Map<string, RecordByType[Type]>();
+  for (const record of records) {
+    const id = getRecordId(record);
+    if (isNewerRecord(type, record, recordsById.get(id))) recordsById.set(id, record);
+  }
+  return recordsById;
+}
+
 export function isDroppedByReset(type: RecordType, record: AnyRecord, resetAt: string): boolean {
   return record.updatedAt < resetAt && PROGRESS_TYPES.includes(type);
 }
@@ -54,16 +67,13 @@ export function isDroppedByReset(type: RecordType, record: AnyRecord, resetAt: s
 /** Selects the records of `incoming` that win over `local` and that no reset on either side drops. */
 export function selectWinningRecords(local: RecordMaps, incoming: RecordLists): RecordLists {
   const resetAt = getResetAt([...local.resets.values(), ...incoming.resets]);
-  return createRecordLists(<Type extends RecordType>(type: Type) => {
-    // After a partial push, the cloud can hold both an article and its tombstone.
-    const winnersById = new Map<string, RecordByType[Type]>();
-    incoming[type].forEach((record) => {
-      const id = getRecordId(record);
-      const isWinner =
+  return createRecordLists((type) => {
+    const records = incoming[type].filter(
+      (record) =>
         !isDroppedByReset(type, record, resetAt) &&
-        isNewerRecord(type, record, winnersById.get(id) ?? local[type].get(id));
-      if (isWinner) winnersById.set(id, record);
-    });
-    return [...winnersById.values()];
+        isNewerRecord(type, record, local[type].get(getRecordId(record))),
+    );
+    // After a partial push, the cloud can hold both an article and its tombstone.
+    return [...indexNewestRecords(type, records).values()];
   });
 }

@@ -18,7 +18,7 @@ export function AdaptiveTestScreen({
   const { kind } = route.params;
   const { question, answers, result, submitResponse, switchToTextMode } = useAdaptiveTest(kind);
   const questionCount = TEST_QUESTION_COUNTS[kind];
-  const leave = useLeaveConfirmation(answers.length > 0 && !result);
+  const leaveConfirmation = useLeaveConfirmation(answers.length > 0 && !result);
 
   useEffect(() => {
     if (result) navigation.replace('TestResult', { result });
@@ -41,13 +41,13 @@ export function AdaptiveTestScreen({
         onRespond={(response) => submitResponse(question, response)}
         onSkipAudio={kind === 'speaking' ? navigation.goBack : switchToTextMode}
       />
-      {leave.isConfirming && (
+      {leaveConfirmation.isConfirming && (
         <Dialog
           icon="exit"
           title={t`Quit the test?`}
           message={t`You will not get a result. You can start again at any time.`}
-          destructiveAction={{ label: t`Quit`, onPress: leave.confirm }}
-          onClose={leave.cancel}
+          destructiveAction={{ label: t`Quit`, onPress: leaveConfirmation.confirm }}
+          onClose={leaveConfirmation.cancel}
         />
       )}
     </PlainScreen>

@@ -61,20 +61,22 @@ export function SpeakingCard({
   }
 
   if (assessment) {
+    const resultActions = (
+      <Row isWrapping>
+        <Button
+          isFlexible
+          variant="secondary"
+          icon="refresh"
+          label={t`Retry`}
+          onPress={() => setAssessment(null)}
+        />
+        <Button isFlexible label={t`Next`} onPress={submitBestScore} />
+      </Row>
+    );
     return (
       <QuestionLayout {...layoutProps} footer={<Footer />}>
         <Card>
-          <SpeechResult assessment={assessment} playback={playback} />
-          <Row isWrapping>
-            <Button
-              isFlexible
-              variant="secondary"
-              icon="refresh"
-              label={t`Retry`}
-              onPress={() => setAssessment(null)}
-            />
-            <Button isFlexible label={t`Next`} onPress={submitBestScore} />
-          </Row>
+          <SpeechResult assessment={assessment} playback={playback} actions={resultActions} />
         </Card>
       </QuestionLayout>
     );

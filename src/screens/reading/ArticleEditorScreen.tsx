@@ -30,7 +30,7 @@ export function ArticleEditorScreen({
   const [exitAction, setExitAction] = useState<NavigationAction>();
   const measurement = useMemo(() => measureBody(draft.body), [draft.body]);
   const hasChanges = draft.title !== initialDraft.title || draft.body !== initialDraft.body;
-  const leave = useLeaveConfirmation(hasChanges && !exitAction);
+  const leaveConfirmation = useLeaveConfirmation(hasChanges && !exitAction);
 
   useEffect(() => {
     if (exitAction) navigation.dispatch(exitAction);
@@ -74,13 +74,13 @@ export function ArticleEditorScreen({
     <PlainScreen toolbar={toolbar}>
       <ArticleForm draft={draft} measurement={measurement} onChange={setDraft} />
       <Footer />
-      {leave.isConfirming && (
+      {leaveConfirmation.isConfirming && (
         <Dialog
           icon="document-text"
           title={t`Discard your changes?`}
           message={t`Your changes are not saved yet.`}
-          destructiveAction={{ label: t`Discard`, onPress: leave.confirm }}
-          onClose={leave.cancel}
+          destructiveAction={{ label: t`Discard`, onPress: leaveConfirmation.confirm }}
+          onClose={leaveConfirmation.cancel}
         />
       )}
       {isConfirmingDeletion && (

@@ -1,7 +1,7 @@
 import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import { type ReactElement, useState } from 'react';
-import { FlatList, StyleSheet } from 'react-native';
+import { FlatList, KeyboardAvoidingView, StyleSheet } from 'react-native';
 
 import { Button } from '../../components/core/Button';
 import { Divider } from '../../components/core/Divider';
@@ -9,7 +9,6 @@ import { Footer } from '../../components/core/Footer';
 import { GradientHeader } from '../../components/core/GradientHeader';
 import { HeaderButton } from '../../components/core/HeaderButton';
 import { Icon } from '../../components/core/Icon';
-import { Column } from '../../components/core/Stack';
 import { StatusMessage } from '../../components/core/StatusMessage';
 import { TextField } from '../../components/core/TextField';
 import { KnownWordsNotice } from '../../components/words/KnownWordsNotice';
@@ -66,7 +65,7 @@ export function WordListScreen({ navigation }: RootScreenProps<'WordList'>): Rea
   }
 
   return (
-    <Column isFlexible>
+    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
       <GradientHeader
         title={t`All words`}
         subtitle={t`${plural(wordCount, { one: '# word', other: '# words' })}`}
@@ -139,10 +138,11 @@ export function WordListScreen({ navigation }: RootScreenProps<'WordList'>): Rea
           <KnownWordsNotice wordCount={knownWords.markedCount} onUndo={knownWords.undo} />
         )}
       </Footer>
-    </Column>
+    </KeyboardAvoidingView>
   );
 }
 
 const styles = StyleSheet.create({
+  screen: { flex: 1 },
   list: { paddingHorizontal: spacing.lg },
 });

@@ -2,7 +2,7 @@ const OUR_STEMS =
   'arb|ard|arm|behavi|cand|clam|col|demean|endeav|fav|ferv|flav|glam|harb|hon|hum|lab|neighb|od|parl|ranc|rig|rum|sav|savi|splend|succ|tum|val|vap|vig';
 const RE_STEMS = 'calib|cent|fib|lit|lust|meag|met|och|sab|scept|somb|spect|theat';
 const DOUBLE_L_STEMS =
-  'cancel|channel|chisel|counsel|dial|dishevel|duel|equal|fuel|funnel|grovel|gruel|jewel|label|level|libel|marshal|marvel|model|panel|pedal|quarrel|ravel|revel|rival|shovel|shrivel|signal|snorkel|spiral|swivel|total|tranquil|tunnel|wool';
+  'cancel|channel|chisel|counsel|dial|dishevel|duel|equal|fuel|funnel|grovel|gruel|jewel|label|level|libel|marshal|marvel|medal|model|panel|pedal|quarrel|ravel|revel|rival|shovel|shrivel|signal|snorkel|spiral|swivel|total|tranquil|tunnel|wool';
 
 /** Parts of British words and their American forms. A part also matches inside derived words. */
 const AMERICAN_BY_BRITISH = new Map(
@@ -35,8 +35,17 @@ const AMERICAN_BY_BRITISH = new Map(
     kerb: 'curb',
     leukaem: 'leukem',
     licence: 'license',
+
+    likeable: 'likable',
+    sizeable: 'sizable',
+    racquet: 'racket',
+    adaptor: 'adapter',
+    adviser: 'advisor',
+    cognisan: 'cognizan',
+    enquir: 'inquir',
+    manoeuvred: 'maneuvered',
+    manoeuvring: 'maneuvering',
     manoeuvre: 'maneuver',
-    maths: 'math',
     mould: 'mold',
     moult: 'molt',
     moustache: 'mustache',
@@ -70,6 +79,10 @@ const SUFFIX_RULES: readonly [pattern: RegExp, replacement: string][] = [
   [/(appal|distil|enrol|enthral|fulfil|instal|instil|skil|wil)(?=ment|ful|s?\b)/g, '$1l'],
   [/([a-z]{2}[^aeou\s][iy])s(?=(?:e[ds]?|ers?|ing(?:ly)?|abl[ey]|ation(?:s|al)?)\b)/g, '$1z'],
   [/\bmum(s|my)?\b/g, 'mom$1'],
+  [/\b(math|(?:to|back|after|up|down|on)ward)s\b/g, '$1'],
+  [/\baxe\b/g, 'ax'],
+  [/\b(burn|dream|lean|learn|spoil)t\b/g, '$1ed'],
+  [/\b(smel|spel|spil)t\b/g, '$1led'],
 ];
 
 /**
