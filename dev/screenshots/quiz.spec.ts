@@ -39,7 +39,7 @@ test('arrange question', async ({ driver, page }) => {
 test('typed question', async ({ driver, page }) => {
   await driver.openScenario({ learner: 'free', mode: 'typed' });
   await driver.pressControls('Learn new');
-  await page.getByRole('textbox').fill('desis');
+  await page.getByRole('textbox').fill('oportunity');
   await driver.captureScreen('quiz-typed');
   await driver.pressControls('Check');
   await driver.captureScreen('quiz-typed-answered');

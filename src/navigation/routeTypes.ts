@@ -38,6 +38,9 @@ export type RootRoutes = {
   Unlock: undefined;
 };
 
+/** The navigation state with only the tabs, open at Study. */
+export const HOME_STATE = { routes: [{ name: 'Tabs' as const }] };
+
 export type RootNavigation = NativeStackNavigationProp<RootRoutes>;
 export type RootScreenProps<Name extends keyof RootRoutes> = NativeStackScreenProps<
   RootRoutes,

@@ -16,7 +16,12 @@ const SYSTEM_FONT_SCRIPT = /[\u0E00-\u0E7F\u3040-\u9FFF\uAC00-\uD7AF]/;
 const TALL_LINE_RATIO = 1.6;
 const DISPLAY_LINE_RATIO = 1.22;
 const BODY_LINE_RATIO = 1.38;
-const MAXIMUM_DISPLAY_SCALE = 1.3;
+/** Large sizes grow less than body text does, as in the systems' own type scales. */
+const MAXIMUM_SCALES: Partial<Record<FontSize, number>> = {
+  heading: 1.6,
+  title: 1.3,
+  headword: 1.3,
+};
 
 export interface ThemedTextProps extends TextProps {
   size?: FontSize;
@@ -51,7 +56,7 @@ export function ThemedText({
 
   return (
     <Text
-      maxFontSizeMultiplier={isDisplaySize ? MAXIMUM_DISPLAY_SCALE : undefined}
+      maxFontSizeMultiplier={MAXIMUM_SCALES[size]}
       {...textProps}
       style={[
         {

@@ -20,7 +20,7 @@ export function SpeakingTotals({
     .map((day) => day.averageScore)
     .reverse();
   return (
-    <Row isWrapping>
+    <Row isWrapping align="flex-start">
       <Statistic value={averageScore} label={t`average score`} />
       <Statistic
         value={attemptCount}

@@ -58,7 +58,7 @@ export function FeedbackPanel({
       ]}
     >
       <ScrollView contentContainerStyle={[styles.content, isCompact && styles.compactContent]}>
-        <Row isWrapping justify="space-between">
+        <Row isWrapping gap="none" justify="space-between">
           <Row gap="xs">
             <ResultIcon isCorrect={isCorrect} />
             <ThemedText size="lead" weight="bold" color={color}>

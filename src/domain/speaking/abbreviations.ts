@@ -78,7 +78,7 @@ const OTHER_READINGS = {
   oct: ['october'],
   nov: ['november'],
   dec: ['december'],
-  '%': ['percent'],
+  '%': ['percent', 'per cent'],
   '&': ['and'],
   '+': ['plus'],
   '=': ['equals'],

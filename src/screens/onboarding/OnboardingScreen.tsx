@@ -11,7 +11,7 @@ import { LanguageGrid } from '../../components/onboarding/LanguageGrid';
 import { suggestMeaningLanguage } from '../../domain/settings/deviceLanguage';
 import { useAppStores } from '../../hooks/useAppStores';
 import { useIsOnboarded } from '../../hooks/useRecords';
-import type { RootScreenProps } from '../../navigation/routeTypes';
+import { HOME_STATE, type RootScreenProps } from '../../navigation/routeTypes';
 
 export function OnboardingScreen({ navigation }: RootScreenProps<'Onboarding'>): ReactElement {
   const { t } = useLingui();
@@ -24,7 +24,7 @@ export function OnboardingScreen({ navigation }: RootScreenProps<'Onboarding'>):
 
   // The first sync can bring the choices that the learner made on another device.
   useEffect(() => {
-    if (isOnboarded && isFocused) navigation.reset({ routes: [{ name: 'Tabs' }] });
+    if (isOnboarded && isFocused) navigation.reset(HOME_STATE);
   }, [isOnboarded, isFocused, navigation]);
 
   function startLevelTest(): void {

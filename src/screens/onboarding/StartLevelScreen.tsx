@@ -7,7 +7,7 @@ import { ScrollScreen } from '../../components/core/ScrollScreen';
 import { LevelOptions } from '../../components/onboarding/LevelOptions';
 import type { Level } from '../../domain/words/level';
 import { useAppStores } from '../../hooks/useAppStores';
-import type { RootScreenProps } from '../../navigation/routeTypes';
+import { HOME_STATE, type RootScreenProps } from '../../navigation/routeTypes';
 
 export function StartLevelScreen({ navigation }: RootScreenProps<'StartLevel'>): ReactElement {
   const { t } = useLingui();
@@ -16,7 +16,7 @@ export function StartLevelScreen({ navigation }: RootScreenProps<'StartLevel'>):
 
   function startStudying(): void {
     actions.updateSetting('studyLevel', level);
-    navigation.reset({ routes: [{ name: 'Tabs' }] });
+    navigation.reset(HOME_STATE);
   }
 
   return (

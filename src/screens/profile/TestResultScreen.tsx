@@ -16,7 +16,7 @@ import { useIsOnboarded, useSetting } from '../../hooks/useRecords';
 import { joinDetails } from '../../i18n/joinDetails';
 import { type Labels, LEVEL_DESCRIPTIONS, TEST_NAMES } from '../../i18n/labels';
 import { useFormatters } from '../../i18n/useFormatters';
-import type { RootScreenProps } from '../../navigation/routeTypes';
+import { HOME_STATE, type RootScreenProps } from '../../navigation/routeTypes';
 
 const EXPLANATIONS: Labels<TestKind> = {
   placement: msg`Your result is the highest level with at least 60% correct. It tests vocabulary only.`,
@@ -37,7 +37,7 @@ export function TestResultScreen({
 
   function applyLevel(): void {
     actions.updateSetting('studyLevel', level);
-    navigation.reset({ routes: [{ name: 'Tabs' }] });
+    navigation.reset(HOME_STATE);
   }
 
   const footer = canSetLevel ? (

@@ -7,6 +7,7 @@ import { RowGroup } from '../../components/core/RowGroup';
 import { ScrollScreen } from '../../components/core/ScrollScreen';
 import { SectionHeading } from '../../components/core/SectionHeading';
 import { SegmentedControl } from '../../components/core/SegmentedControl';
+import { Row } from '../../components/core/Stack';
 import { Statistic } from '../../components/core/Statistic';
 import { DailyLineChart } from '../../components/progress/DailyLineChart';
 import { LevelBreakdownRow } from '../../components/progress/LevelBreakdownRow';
@@ -46,7 +47,9 @@ export function FlashcardProgressScreen({
     >
       <Card>
         <SegmentedControl options={metricOptions} selectedValue={metric} onSelect={setMetric} />
-        <Statistic value={sumNumbers(values)} label={t`in the last 30 days`} />
+        <Row>
+          <Statistic value={sumNumbers(values)} label={t`in the last 30 days`} />
+        </Row>
         <DailyLineChart days={days} label={t`Chart of the last 30 days. Best day: ${maximum}`} />
       </Card>
       <SectionHeading title={t`Words by level`} />

@@ -73,7 +73,7 @@ export function ProgressTabScreen({ navigation }: TabScreenProps<'Progress'>): R
           />
         </Row>
         <LevelBarChart levels={levels} />
-        {cards.size === 0 && (
+        {levels.every(({ learning, mastered }) => learning + mastered === 0) && (
           <Notice icon="sparkles" message={t`These bars grow with every word you learn.`}>
             <TextButton label={t`Go to Study`} onPress={() => navigation.navigate('Study')} />
           </Notice>

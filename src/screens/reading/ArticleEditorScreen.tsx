@@ -7,13 +7,15 @@ import { Dialog } from '../../components/core/Dialog';
 import { Footer } from '../../components/core/Footer';
 import { IconButton } from '../../components/core/IconButton';
 import { PlainScreen } from '../../components/core/PlainScreen';
-import { ThemedText } from '../../components/core/ThemedText';
+import { SectionHeading } from '../../components/core/SectionHeading';
+import { Row } from '../../components/core/Stack';
 import { ArticleForm } from '../../components/reading/ArticleForm';
 import { measureBody } from '../../domain/reading/articleDraft';
 import { useAppStores } from '../../hooks/useAppStores';
 import { useArticle } from '../../hooks/useArticles';
 import { useLeaveConfirmation } from '../../hooks/useLeaveConfirmation';
 import type { RootScreenProps } from '../../navigation/routeTypes';
+import { useIsCompact } from '../../theme';
 
 export function ArticleEditorScreen({
   navigation,
@@ -21,6 +23,7 @@ export function ArticleEditorScreen({
 }: RootScreenProps<'ArticleEditor'>): ReactElement {
   const { t } = useLingui();
   const { actions } = useAppStores();
+  const isCompact = useIsCompact();
   const { articleId } = route.params;
   const article = useArticle(articleId);
   const [initialDraft] = useState({ title: article?.title ?? '', body: article?.body ?? '' });
@@ -52,9 +55,9 @@ export function ArticleEditorScreen({
   const toolbar = (
     <>
       <IconButton icon="close" label={t`Close`} onPress={navigation.goBack} />
-      <ThemedText role="heading" size="lead" weight="bold" isFlexible maxFontSizeMultiplier={1}>
-        {articleId ? t`Edit article` : t`Paste article`}
-      </ThemedText>
+      <Row isFlexible>
+        {!isCompact && <SectionHeading title={articleId ? t`Edit article` : t`Paste article`} />}
+      </Row>
       {articleId && (
         <IconButton
           icon="trash-outline"

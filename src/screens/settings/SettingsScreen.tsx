@@ -11,7 +11,7 @@ import { SectionHeading } from '../../components/core/SectionHeading';
 import { PurchaseNotice } from '../../components/unlock/PurchaseNotice';
 import { useAppStores } from '../../hooks/useAppStores';
 import { usePurchase } from '../../hooks/usePurchase';
-import type { RootScreenProps } from '../../navigation/routeTypes';
+import { HOME_STATE, type RootScreenProps } from '../../navigation/routeTypes';
 import { DataSettings } from './DataSettings';
 import { LanguageSettings } from './LanguageSettings';
 import { ReminderSettings } from './ReminderSettings';
@@ -28,7 +28,7 @@ export function SettingsScreen({ navigation }: RootScreenProps<'Settings'>): Rea
     setIsConfirmingReset(false);
     actions.resetProgress();
     void sync.requestSync();
-    navigation.reset({ routes: [{ name: 'Tabs' }] });
+    navigation.reset(HOME_STATE);
   }
 
   return (

@@ -6,7 +6,7 @@ import { TodayCard } from '../../components/study/TodayCard';
 import { calculateReviewShare } from '../../domain/progress/reviewShare';
 import type { StudyFilter, StudyOverview } from '../../domain/review/studyQueue';
 import { useActivity } from '../../hooks/useActivity';
-import { useCardCollection, useSetting } from '../../hooks/useRecords';
+import { useIsUnlocked, useSetting } from '../../hooks/useRecords';
 import type { RootNavigation } from '../../navigation/routeTypes';
 
 interface TodaySectionProps {
@@ -17,8 +17,8 @@ interface TodaySectionProps {
 
 export function TodaySection({ overview, filter, onClearFilter }: TodaySectionProps): ReactElement {
   const navigation = useNavigation<RootNavigation>();
-  const { cards, isUnlocked } = useCardCollection();
-  const { todayCounts } = useActivity();
+  const isUnlocked = useIsUnlocked();
+  const { todayCounts, studyDates } = useActivity();
   const dailyGoal = useSetting('dailyGoal');
   const mode = useSetting('quizMode');
   const { dueCount, newCount } = overview;
@@ -41,7 +41,7 @@ export function TodaySection({ overview, filter, onClearFilter }: TodaySectionPr
         <StudyNotice
           overview={overview}
           isUnlocked={isUnlocked}
-          hasStudied={cards.size > 0}
+          hasStudied={studyDates.length > 0}
           isGoalReached={todayCounts.newWords >= dailyGoal}
           isReviewShareDone={reviewShare === 0}
           onClearFilter={onClearFilter}
