@@ -6,7 +6,7 @@ const { defineConfig, globalIgnores } = require('eslint/config');
 const { importZones } = require('./scripts/lint/importZones');
 const {
   colorLiterals,
-  hermesGaps,
+  unsupportedHermesApis,
   platformSwitches,
   pushTokenImports,
 } = require('./scripts/lint/restrictions');
@@ -62,12 +62,17 @@ module.exports = defineConfig([
       '@typescript-eslint/switch-exhaustiveness-check': 'error',
       'import/no-restricted-paths': ['error', { zones: importZones }],
       'no-restricted-imports': ['error', { paths: [pushTokenImports] }],
-      'no-restricted-syntax': ['error', ...hermesGaps, ...platformSwitches, ...colorLiterals],
+      'no-restricted-syntax': [
+        'error',
+        ...unsupportedHermesApis,
+        ...platformSwitches,
+        ...colorLiterals,
+      ],
     },
   },
   {
     files: ['src/theme/**'],
-    rules: { 'no-restricted-syntax': ['error', ...hermesGaps, ...platformSwitches] },
+    rules: { 'no-restricted-syntax': ['error', ...unsupportedHermesApis, ...platformSwitches] },
   },
   {
     files: ['src/domain/**'],

@@ -6,8 +6,8 @@ import type {
   SpeechRecognizer,
 } from '../src/services/speechRecognizer';
 
-const LEVEL_INTERVAL_MS = 60;
-const SCRIPTED_LEVELS = [
+const VOLUME_INTERVAL_MS = 60;
+const SCRIPTED_VOLUMES = [
   0.1, 0.4, 0.7, 0.45, 0.5, 1, 0.8, 0.1, 0.7, 0.75, 0.3, 0.2, 0.25, 0.05, 0.6, 0.85, 0.35,
 ];
 const SCRIPTED_ERRORS: readonly RecognitionError[] = [
@@ -18,7 +18,7 @@ const SCRIPTED_ERRORS: readonly RecognitionError[] = [
   'interrupted',
 ];
 
-export interface ScriptedRecognizer extends SpeechRecognizer {
+interface ScriptedRecognizer extends SpeechRecognizer {
   permission: PermissionState;
   /** Called when a recording stops. */
   getResult: () => RecognitionResult;
@@ -51,13 +51,13 @@ export function createScriptedRecognizer(
       if (recognizer.permission === 'askable') recognizer.permission = 'granted';
       return recognizer.permission;
     },
-    start: (onLevel) =>
+    start: (onVolume) =>
       new Promise((resolve) => {
         let tickCount = 0;
         const timer = setInterval(() => {
           tickCount += 1;
-          onLevel(getItemAt(SCRIPTED_LEVELS, tickCount % SCRIPTED_LEVELS.length));
-        }, LEVEL_INTERVAL_MS);
+          onVolume(getItemAt(SCRIPTED_VOLUMES, tickCount % SCRIPTED_VOLUMES.length));
+        }, VOLUME_INTERVAL_MS);
         finishRecognition = (result) => {
           finishRecognition = undefined;
           clearInterval(timer);

@@ -2,9 +2,9 @@ import path from 'node:path';
 
 import { createWordBank } from '../src/content/createWordBank';
 import { compileContent } from './content/compileContent';
-import { formatFault } from './content/fault';
 import { CONTENT_DIRECTORY, readSource } from './content/readSource';
 import { validateSource } from './content/validateSource';
+import { formatFault } from './content/validationError';
 import { writeGeneratedFiles } from './content/writeGeneratedFiles';
 
 const source = readSource(CONTENT_DIRECTORY);
@@ -12,11 +12,11 @@ const content = compileContent(
   source.entries.map(({ value }) => value),
   source.articles.map(({ value }) => value),
 );
-const faults = validateSource(source, createWordBank(content));
+const errors = validateSource(source, createWordBank(content));
 
-if (faults.length > 0) {
-  console.error(faults.map(formatFault).join('\n'));
-  console.error(`Content build failed with ${faults.length} faults.`);
+if (errors.length > 0) {
+  console.error(errors.map(formatFault).join('\n'));
+  console.error(`Content build failed with ${errors.length} errors.`);
   process.exitCode = 1;
 } else {
   writeGeneratedFiles(content, path.join(CONTENT_DIRECTORY, 'generated'));

@@ -10,7 +10,7 @@ test('speaking attempt', async ({ driver, page }) => {
   await driver.captureScreen('speaking-playing');
   await driver.findControl('Record').hover();
   await page.mouse.down();
-  await page.getByTestId('waveform-level').nth(20).waitFor();
+  await page.getByTestId('waveform-sample').nth(20).waitFor();
   await driver.captureScreen('speaking-recording');
   await page.mouse.up();
   await driver.captureScreen('speaking-result');

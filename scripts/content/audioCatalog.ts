@@ -5,7 +5,7 @@ import { createAudioKey } from '../../src/domain/words/audioKey';
 import { getSpokenText } from '../../src/domain/words/word';
 import type { WordBank } from '../../src/domain/words/wordBank';
 
-export interface CatalogItem {
+interface CatalogItem {
   audioKey: string;
   text: string;
 }

@@ -5,8 +5,8 @@ import type * as z from 'zod';
 
 import type { CuratedArticle } from '../../src/domain/reading/article';
 import type { WordEntry } from '../../src/domain/words/word';
-import type { Fault, Located } from './fault';
 import { articleSchema, wordEntrySchema } from './sourceSchemas';
+import type { Located, ValidationError } from './validationError';
 
 export const CONTENT_DIRECTORY = path.resolve(__dirname, '../../content');
 
@@ -14,7 +14,7 @@ export interface ContentSource {
   entries: Located<WordEntry>[];
   articles: Located<CuratedArticle>[];
   /** Invalid JSON and schema violations. The affected items are not in the lists above. */
-  syntaxFaults: Fault[];
+  syntaxErrors: ValidationError[];
 }
 
 function readFiles(
@@ -45,15 +45,15 @@ function splitLines({ file, value }: Located<string>): Located<string>[] {
 function parseItems<Value>(
   texts: readonly Located<string>[],
   schema: z.ZodType<Value>,
-): { items: Located<Value>[]; faults: Fault[] } {
+): { items: Located<Value>[]; errors: ValidationError[] } {
   const items: Located<Value>[] = [];
-  const faults: Fault[] = [];
+  const errors: ValidationError[] = [];
   for (const { file, line, value: text } of texts) {
     try {
       const result = schema.safeParse(JSON.parse(text));
       if (result.success) items.push({ file, line, value: result.data });
       else
-        faults.push(
+        errors.push(
           ...result.error.issues.map((issue) => ({
             file,
             line,
@@ -62,10 +62,10 @@ function parseItems<Value>(
           })),
         );
     } catch (error) {
-      faults.push({ file, line, field: 'json', message: String(error) });
+      errors.push({ file, line, field: 'json', message: String(error) });
     }
   }
-  return { items, faults };
+  return { items, errors };
 }
 
 export function readSource(contentDirectory: string): ContentSource {
@@ -77,6 +77,6 @@ export function readSource(contentDirectory: string): ContentSource {
   return {
     entries: entries.items,
     articles: articles.items,
-    syntaxFaults: [...entries.faults, ...articles.faults],
+    syntaxErrors: [...entries.errors, ...articles.errors],
   };
 }

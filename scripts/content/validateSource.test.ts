@@ -23,7 +23,7 @@ const VALID_ENTRIES = HEADWORDS.map((headword, index) =>
   }),
 );
 
-/** Validates the four entries, with `fileText` as words/b.jsonl, and returns that file's faults. */
+/** Validates the four entries, with `fileText` as words/b.jsonl, and returns that file's errors. */
 function validateFile(fileText) {
   const directory = mkdtempSync(path.join(tmpdir(), 'wordstair-'));
   ['words', 'articles'].forEach((name) => mkdirSync(path.join(directory, name)));
@@ -43,7 +43,7 @@ function validateFile(fileText) {
 
 const validLine = JSON.stringify(VALID_ENTRIES[0]);
 
-test('a valid file with a byte order mark, CRLF and a blank line has no fault', () => {
+test('a valid file with a byte order mark, CRLF and a blank line has no error', () => {
   expect(validateFile(`\uFEFF${validLine}\r\n\r\n`)).toEqual([]);
 });
 

@@ -7,29 +7,29 @@ import { checkQuestions } from './checks/checkQuestions';
 import { checkReferences } from './checks/checkReferences';
 import { checkRepetition } from './checks/checkRepetition';
 import { checkTranslations } from './checks/checkTranslations';
-import { collectFaults, type Fault } from './fault';
 import type { ContentSource } from './readSource';
+import { collectErrors, type ValidationError } from './validationError';
 
 /** `wordBank` must be compiled from the entries of the same source. */
 export function validateSource(
-  { entries, articles, syntaxFaults }: ContentSource,
+  { entries, articles, syntaxErrors }: ContentSource,
   wordBank: WordBank,
-): Fault[] {
-  if (syntaxFaults.length > 0) return syntaxFaults;
+): ValidationError[] {
+  if (syntaxErrors.length > 0) return syntaxErrors;
   const misnamedArticles = articles.filter(
     ({ file, value }) => file !== `articles/${value.id}.json`,
   );
   return [
     ...checkFileOrder(entries),
-    ...collectFaults(entries, checkEntry),
-    ...collectFaults(entries, checkTranslations),
-    ...collectFaults(entries, (entry) => checkQuestions(entry, wordBank)),
+    ...collectErrors(entries, checkEntry),
+    ...collectErrors(entries, checkTranslations),
+    ...collectErrors(entries, (entry) => checkQuestions(entry, wordBank)),
     ...checkReferences(entries),
     ...checkRepetition(entries),
-    ...collectFaults(misnamedArticles, ({ id }) => [
+    ...collectErrors(misnamedArticles, ({ id }) => [
       { field: 'id', message: `"${id}" differs from the file name` },
     ]),
-    ...collectFaults(articles, (article) => checkArticle(article, wordBank)),
+    ...collectErrors(articles, (article) => checkArticle(article, wordBank)),
     ...checkCounts(
       entries.map(({ value }) => value),
       articles.map(({ value }) => value),

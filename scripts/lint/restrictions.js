@@ -3,7 +3,7 @@ const MISSING_INTL_CLASSES = 'PluralRules|Segmenter|RelativeTimeFormat|ListForma
 const ITERATOR_SOURCES = 'keys|values|entries|matchAll';
 
 /** APIs that Jest and browsers have, and that would throw on a phone. */
-exports.hermesGaps = [
+exports.unsupportedHermesApis = [
   `MemberExpression[property.name=/^(${MISSING_METHODS})$/]`,
   `MemberExpression[object.name='Intl'][property.name=/^(${MISSING_INTL_CLASSES})$/]`,
   `MemberExpression[object.callee.property.name=/^(${ITERATOR_SOURCES})$/][object.callee.object.name!='Object'][property.name!='next']`,

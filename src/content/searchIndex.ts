@@ -5,7 +5,7 @@ import { LINE_SEPARATOR } from './wordShard';
 const MATCH_SCORES = { none: 0, substring: 1, prefix: 2, exact: 3 };
 
 /** One column as a single string, which `indexOf` scans ten times faster than an array of lines. */
-export interface SearchIndex {
+interface SearchIndex {
   text: string;
   /** The index in `text` at which each row ends. */
   endIndexes: number[];

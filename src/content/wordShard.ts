@@ -10,7 +10,7 @@ const ITEM_SEPARATOR = '|';
 const CONTRAST_SEPARATOR = '>';
 
 /** The fields of a word that the index does not hold. */
-export type ShardFields = Omit<Word, 'id' | 'level' | 'pos' | keyof typeof WORD_FLAGS>;
+type ShardFields = Omit<Word, 'id' | 'level' | 'pos' | keyof typeof WORD_FLAGS>;
 
 type DetailFields = Omit<ShardFields, 'headword' | 'ipa' | 'translations'>;
 

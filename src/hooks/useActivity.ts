@@ -11,7 +11,7 @@ import { listStudyDates } from '../domain/progress/progressSummary';
 import { useToday } from './useNow';
 import { useRecords } from './useRecords';
 
-export interface Activity {
+interface Activity {
   countsByDate: CountsByDate;
   todayCounts: DailyCounts;
   studyDates: string[];

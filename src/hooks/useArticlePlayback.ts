@@ -1,15 +1,13 @@
 import { useEffect, useMemo, useState } from 'react';
 
-import { splitSentences } from '../domain/reading/splitSentences';
-import { shiftRange, type TextRange, type TextSpan } from '../domain/reading/tokenizeText';
+import { shiftRange, type TextRange } from '../domain/common/textRange';
+import { splitUtterances } from '../domain/reading/splitUtterances';
 import { useAppStores } from './useAppStores';
 import { usePlayback } from './usePlayback';
 
 const PREFETCHED_SENTENCE_COUNT = 2;
-/** Android's voice refuses over 4,000 characters, which text without punctuation can exceed. */
-const UTTERANCE = /[^]{1,1000}(?:\s|$)|[^]{1,1000}/g;
 
-export interface ArticlePlayback {
+interface ArticlePlayback {
   isPlaying: boolean;
   hasFailed: boolean;
   /** The index in the text at which the playing sentence starts. */
@@ -19,15 +17,6 @@ export interface ArticlePlayback {
   setRate: (rate: number) => void;
   /** Playback resumes at the start of the sentence in which it was paused. */
   setIsPlaying: (isPlaying: boolean) => void;
-}
-
-function splitUtterances(text: string): Pick<TextSpan, 'text' | 'startIndex'>[] {
-  return splitSentences(text).flatMap((sentence) =>
-    [...sentence.text.matchAll(UTTERANCE)].map((match) => ({
-      text: match[0],
-      startIndex: sentence.startIndex + match.index,
-    })),
-  );
 }
 
 export function useArticlePlayback(text: string, isBundledText: boolean): ArticlePlayback {

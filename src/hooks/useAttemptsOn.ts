@@ -6,10 +6,10 @@ import { useAppStores } from './useAppStores';
 
 /** Loads the attempts of one day from storage. The result is undefined while they load. */
 export function useAttemptsOn({ date, attemptCount }: SpeakingDay): SpeakingAttempt[] | undefined {
-  const { history } = useAppStores().records;
+  const { storageReader } = useAppStores().records;
   const [attempts, setAttempts] = useState<SpeakingAttempt[]>();
   useEffect(() => {
-    void history.readAttemptsOn(date).then(sortAttemptsNewestFirst).then(setAttempts);
-  }, [history, date, attemptCount]);
+    void storageReader.readAttemptsOn(date).then(sortAttemptsNewestFirst).then(setAttempts);
+  }, [storageReader, date, attemptCount]);
   return attempts;
 }

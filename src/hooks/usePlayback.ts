@@ -1,13 +1,13 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useRef, useState } from 'react';
 
-import type { TextRange } from '../domain/reading/tokenizeText';
+import type { TextRange } from '../domain/common/textRange';
 import type { PlaybackOutcome } from '../services/audio';
 import type { PlaybackHandle } from '../services/playback';
 import { useAppStores } from './useAppStores';
 import { useSetting } from './useRecords';
 
-export interface TextPlayback {
+interface TextPlayback {
   playingText: string | null;
   highlight: TextRange | null;
   failedText: string | null;

@@ -5,12 +5,12 @@ import { useAppStores } from './useAppStores';
 import { usePermission } from './usePermission';
 
 const MINIMUM_RECORDING_MS = 300;
-const RETAINED_LEVEL_COUNT = 40;
+const RETAINED_VOLUME_COUNT = 40;
 const STATUS_BY_PERMISSION = { askable: 'askable', blocked: 'denied', granted: null } as const;
 
-export interface SpeechRecording {
+interface SpeechRecording {
   status: SpeakingStatus;
-  levels: readonly number[];
+  volumes: readonly number[];
   requestPermission: () => Promise<void>;
   startRecording: () => Promise<void>;
   stopRecording: () => void;
@@ -22,7 +22,7 @@ export function useSpeechRecording(onRecognized: (text: string) => void): Speech
   const { speechRecognizer, device, clock } = services;
   const [permission, setPermission] = usePermission(speechRecognizer);
   const [status, setStatus] = useState<SpeakingStatus>('ready');
-  const [levels, setLevels] = useState<readonly number[]>([]);
+  const [volumes, setVolumes] = useState<readonly number[]>([]);
   const recordingRef = useRef<{ startTime: number }>(null);
 
   useEffect(() => {
@@ -36,7 +36,7 @@ export function useSpeechRecording(onRecognized: (text: string) => void): Speech
 
   function endRecording(nextStatus: SpeakingStatus): void {
     recordingRef.current = null;
-    setLevels([]);
+    setVolumes([]);
     if (nextStatus === 'denied') setPermission('blocked');
     setStatus(nextStatus === 'denied' ? 'ready' : nextStatus);
   }
@@ -47,8 +47,8 @@ export function useSpeechRecording(onRecognized: (text: string) => void): Speech
     recordingRef.current = recording;
     playback.stopAll();
     setStatus('recording');
-    const result = await speechRecognizer.start((level) =>
-      setLevels((previous) => [...previous, level].slice(-RETAINED_LEVEL_COUNT)),
+    const result = await speechRecognizer.start((volume) =>
+      setVolumes((previous) => [...previous, volume].slice(-RETAINED_VOLUME_COUNT)),
     );
     if (recordingRef.current !== recording) return;
     endRecording('error' in result ? result.error : 'ready');
@@ -73,7 +73,7 @@ export function useSpeechRecording(onRecognized: (text: string) => void): Speech
 
   return {
     status: (permission && STATUS_BY_PERMISSION[permission]) ?? status,
-    levels,
+    volumes,
     requestPermission,
     startRecording,
     stopRecording,

@@ -14,7 +14,7 @@ const DATE_FORMATS = {
   time: { hour: 'numeric', minute: '2-digit' },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 
-export interface Formatters {
+interface Formatters {
   formatNumber: (value: number) => string;
   formatPercent: (ratio: number) => string;
   formatRate: (rate: number) => string;

@@ -9,7 +9,7 @@ let calls, emitStatus, controller, onPosition, outcome;
 beforeEach(() => {
   calls = [];
   const methods = ['replace', 'setPlaybackRate', 'play', 'pause', 'remove', 'release'].map(
-    (name) => [name, () => calls.push(name)],
+    (name) => [name, jest.fn(() => calls.push(name))],
   );
   createNativePlayer.mockReturnValue({
     ...Object.fromEntries(methods),
@@ -66,4 +66,8 @@ test('a clip that the system pauses ends as stopped', async () => {
   emitStatus({ playing: true, currentTime: 0.2 });
   jest.advanceTimersByTime(STALL_TIMEOUT_MS);
   expect(await outcome).toBe('stopped');
+});
+
+test('the player gets the rate, with pitch correction', () => {
+  expect(createNativePlayer().setPlaybackRate).toHaveBeenCalledWith(0.5, 'high');
 });

@@ -62,3 +62,10 @@ test('an engine that never starts fails', async () => {
   jest.runOnlyPendingTimers();
   expect(await outcome).toBe('failed');
 });
+
+test('a stop silences the engine', async () => {
+  const { controller } = await startSpeech();
+  Speech.stop.mockClear();
+  controller.abort();
+  expect(Speech.stop).toHaveBeenCalledTimes(1);
+});

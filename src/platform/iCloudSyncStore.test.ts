@@ -37,3 +37,8 @@ test.each([
   CloudKVStorage.subscribeToExternalChanges.mock.lastCall[0]({ reason });
   expect(listener).toHaveBeenCalledWith(expectedFailure);
 });
+
+test('a push removes the keys that are no longer used', async () => {
+  await iCloudSyncStore.push({}, ['cards.1']);
+  expect(CloudKVStorage.multiRemove).toHaveBeenLastCalledWith(['cards.1']);
+});

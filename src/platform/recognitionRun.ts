@@ -13,7 +13,7 @@ const MAXIMUM_VOLUME = 10;
 export interface RecognitionRequest {
   stopSignal: AbortSignal;
   abortSignal: AbortSignal;
-  onLevel(level: number): void;
+  onVolume(volume: number): void;
 }
 
 export interface RecognitionRun {
@@ -52,7 +52,7 @@ function restorePlaybackCategory(): void {
 
 /** Runs the native recognizer once, from `start` to its `end` event. */
 export function runRecognition(
-  { stopSignal, abortSignal, onLevel }: RecognitionRequest,
+  { stopSignal, abortSignal, onVolume }: RecognitionRequest,
   isOnDevice: boolean,
 ): Promise<RecognitionRun> {
   return new Promise((resolve) => {
@@ -74,7 +74,7 @@ export function runRecognition(
         interimSegment = isFinal ? '' : transcript;
       }),
       ExpoSpeechRecognitionModule.addListener('volumechange', ({ value }) => {
-        onLevel(Math.min(1, Math.max(0, value / MAXIMUM_VOLUME)));
+        onVolume(Math.min(1, Math.max(0, value / MAXIMUM_VOLUME)));
       }),
       ExpoSpeechRecognitionModule.addListener('error', ({ error }) => {
         errorCode ??= error;

@@ -46,3 +46,8 @@ test('each future date gets a typed trigger, and a past date gets none', async (
     [{ trigger: { type: 'date', date, channelId: 'daily-reminder' } }],
   ]);
 });
+
+test('an empty list cancels the scheduled reminders', async () => {
+  await createReminderScheduler().replaceReminders([], TEXTS);
+  expect(Notifications.cancelAllScheduledNotificationsAsync).toHaveBeenCalledTimes(1);
+});

@@ -14,7 +14,7 @@ const createResultEvent = (transcript, isFinal) => [
 ];
 const createErrorEvent = (error) => ['error', { error }];
 
-let listeners, recognizer, onLevel, result;
+let listeners, recognizer, onVolume, result;
 
 beforeEach(() => {
   setPlatform('android');
@@ -33,7 +33,7 @@ beforeEach(() => {
     },
   });
   recognizer = createSpeechRecognizer();
-  onLevel = jest.fn();
+  onVolume = jest.fn();
 });
 
 async function replayEvents(...events) {
@@ -42,7 +42,7 @@ async function replayEvents(...events) {
 }
 
 async function startAndReplay(...events) {
-  result = recognizer.start(onLevel);
+  result = recognizer.start(onVolume);
   await jest.advanceTimersByTimeAsync(0);
   await replayEvents(...events);
 }
@@ -115,7 +115,7 @@ describe('results', () => {
 
   test('volumes are clamped to the range 0 to 1', async () => {
     await startAndReplay(START, ...[-2, 5, 14].map((value) => ['volumechange', { value }]));
-    expect(onLevel.mock.calls.flat()).toEqual([0, 0.5, 1]);
+    expect(onVolume.mock.calls.flat()).toEqual([0, 0.5, 1]);
   });
 
   test('a call discards the text heard before it', async () => {

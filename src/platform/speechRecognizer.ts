@@ -110,12 +110,12 @@ export function createSpeechRecognizer(): SpeechRecognizer {
     },
     requestPermission: async () =>
       getPermissionState(await ExpoSpeechRecognitionModule.requestPermissionsAsync()),
-    async start(onLevel) {
+    async start(onVolume) {
       abortController.abort();
       stopController = new AbortController();
       abortController = new AbortController();
       const request = {
-        onLevel,
+        onVolume,
         stopSignal: stopController.signal,
         abortSignal: abortController.signal,
       };

@@ -65,3 +65,9 @@ test('restore reads the entitlements even if the account sync throws', async () 
   });
   expect((await billing.restore()).status).toBe('purchased');
 });
+
+test('confirming a delivery finishes its transaction', async () => {
+  const finishTransaction = jest.fn().mockResolvedValue();
+  await createStoreBilling({ finishTransaction }).confirmDelivery('token');
+  expect(finishTransaction).toHaveBeenCalledWith('token');
+});

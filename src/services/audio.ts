@@ -1,4 +1,4 @@
-import type { TextRange } from '../domain/reading/tokenizeText';
+import type { TextRange } from '../domain/common/textRange';
 
 export interface WordTiming extends TextRange {
   startMs: number;

@@ -114,3 +114,8 @@ test('a cache that cannot be written leaves the device voice', async () => {
   await playToEnd();
   expect(services.deviceVoice.utterances).toHaveLength(1);
 });
+
+test('a clip plays at the requested rate', async () => {
+  await playToEnd({ rate: 0.5 });
+  expect(services.audioPlayer.playedClips).toMatchObject([{ rate: 0.5 }]);
+});

@@ -1,4 +1,4 @@
-import type { TextRange } from '../domain/reading/tokenizeText';
+import type { TextRange } from '../domain/common/textRange';
 import { createAudioKey } from '../domain/words/audioKey';
 import type { PlaybackOutcome } from './audio';
 import { type ClipLoaderServices, createClipLoader } from './clipLoader';

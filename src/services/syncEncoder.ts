@@ -8,12 +8,12 @@ import { yieldToEventLoop } from './yieldToEventLoop';
 const BYTE_BUDGET = 1_000_000;
 const MAXIMUM_ARTICLE_COUNT = 900;
 
-export interface SyncPayload {
+interface SyncPayload {
   values: SyncValues;
   omittedArticleCount: number;
 }
 
-export interface RemoteSnapshot {
+interface RemoteSnapshot {
   values: SyncValues;
   /** Returns the decompressed value of `key`. */
   readText: (key: string) => string;

@@ -1,5 +1,11 @@
 import { memoizeByKey } from '../domain/common/memoize';
-import { createRecordLists, type RecordLists, type RecordMaps } from '../domain/records/records';
+import {
+  createRecordLists,
+  type RecordByType,
+  type RecordLists,
+  type RecordMaps,
+  type RecordType,
+} from '../domain/records/records';
 import type { SyncOutcome } from '../domain/sync/syncState';
 import { decompressValue, parseChunk } from '../domain/sync/syncValue';
 import { createSyncEncoder } from './syncEncoder';
@@ -34,7 +40,9 @@ async function parseChunks(
     // An unreadable value is replaced by the push; the device that wrote it still has its records.
     if (chunk !== 'unreadable') chunkRecords.push(chunk.records);
   }
-  return createRecordLists((type) => chunkRecords.flatMap((records) => records[type].slice()));
+  return createRecordLists(<Type extends RecordType>(type: Type) =>
+    chunkRecords.flatMap<RecordByType[Type]>((records) => records[type]),
+  );
 }
 
 /** Returns a function that pulls, merges record by record, and pushes what then differs. */

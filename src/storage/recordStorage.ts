@@ -1,4 +1,5 @@
 import { compareStrings } from '../domain/common/arrays';
+import { getResetAt } from '../domain/records/progressReset';
 import {
   getRecordId,
   indexRecords,
@@ -16,6 +17,7 @@ import type { KeyValueStore } from '../services/keyValueStore';
 import type { Mutation } from './mutation';
 import { createPartitionPrefix, createTablePrefix, getRecordPrefix } from './partitions';
 import { openRowDatabase } from './rowDatabase';
+import type { StoredRow } from './storedValue';
 
 export interface RecordChanges {
   /** A saved reset also deletes the progress records that were updated before it. */
@@ -57,11 +59,18 @@ export async function openRecordStorage(
 ): Promise<RecordStorage> {
   const database = await openRowDatabase(keyValueStore, reportProblem);
 
+  /** A reset cannot prune a value that is unreadable at that moment, so each read applies it too. */
+  async function dropResetRows(rows: StoredRow[]): Promise<StoredRow[]> {
+    const resetAt = getResetAt((await readRecords('resets', createTablePrefix('resets'))).values());
+    return resetAt === '' ? rows : rows.filter(([, updatedAt]) => String(updatedAt) >= resetAt);
+  }
+
   async function readRecords<Type extends RecordType>(
     type: Type,
     keyPrefix: string,
   ): Promise<ReadonlyMap<string, RecordByType[Type]>> {
-    const rows = await database.readRows(keyPrefix);
+    const storedRows = await database.readRows(keyPrefix);
+    const rows = PROGRESS_TYPES.includes(type) ? await dropResetRows(storedRows) : storedRows;
     const records = decodeRows(type, rows);
     if (records.length < rows.length) reportProblem('unreadable');
     const recordsById = indexRecords(records);

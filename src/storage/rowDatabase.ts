@@ -16,7 +16,7 @@ import { EMPTY_VALUE, readStoredRows, serializeRows, type StoredRow } from './st
 const JOURNAL_PREFIX = 'journal/pending/';
 
 /** Makes a write to several keys atomic: it is stored in a journal first, and replayed at launch. */
-export interface RowDatabase {
+interface RowDatabase {
   listPartitionPrefixes(tablePrefix: string): Promise<string[]>;
   /** Includes the mutations that are not written yet. An id can repeat; its last row is current. */
   readRows(keyPrefix: string): Promise<StoredRow[]>;
@@ -43,7 +43,6 @@ export async function openRowDatabase(
   let journalKey = segments.listKeys(JOURNAL_PREFIX).at(-1) ?? createSegmentKey(JOURNAL_PREFIX, 0);
   let pendingMutations: Mutation[] = [];
 
-  if (getSegmentIndex(journalKey) > 0) reportProblem('unreadable');
   const journal = await readJournal(keyValueStore, journalKey);
   if (typeof journal === 'string') {
     reportProblem(journal);

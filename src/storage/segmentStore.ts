@@ -10,7 +10,7 @@ const SEGMENT_INDEX_LENGTH = 3;
  * Stores rows under keys of the form `<table>/<partition>/<segment index>`. Writes go to the last
  * segment of a partition, and to a new one when that is full or unreadable.
  */
-export interface SegmentStore {
+interface SegmentStore {
   /** Lists the keys that start with `keyPrefix`, in ascending order. */
   listKeys(keyPrefix: string): string[];
   readRows(keyPrefix: string): Promise<StoredRow[]>;

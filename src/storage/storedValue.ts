@@ -13,7 +13,7 @@ export const EMPTY_VALUE = JSON.stringify({ version: STORAGE_FORMAT_VERSION, row
 
 export type StoredRow = readonly unknown[];
 
-export interface StoredValue {
+interface StoredValue {
   text: string;
   rowCount: number;
 }

@@ -13,7 +13,7 @@ import { createStudyActions, type StudyActions } from './studyActions';
 import { createSyncController, type SyncController } from './syncController';
 import { createWordActions, type WordActions } from './wordActions';
 
-export interface AppContent {
+interface AppContent {
   wordBank: WordBank;
   library: ArticleLibrary;
 }

@@ -14,7 +14,7 @@ import {
 } from '../domain/assessment/buildTestQuestion';
 import type { TestKind, TestResult } from '../domain/assessment/testResult';
 import { gradeResponse } from '../domain/quiz/gradeResponse';
-import type { Question, QuizResponse } from '../domain/quiz/question';
+import { type Question, type QuizResponse, TEXT_MODE } from '../domain/quiz/question';
 import { getSetting } from '../domain/settings/settings';
 import type { AppStores } from './appStores';
 import { selectIsUnlocked } from './selectors';
@@ -47,7 +47,7 @@ export function createAssessmentStore(
 
   function buildNextQuestion(answers: readonly TestAnswer[]): Question {
     const rotationMode = getTestMode(kind, answers.length);
-    const mode = rotationMode === 'listen' && !canListen ? 'wt' : rotationMode;
+    const mode = rotationMode === 'listen' && !canListen ? TEXT_MODE : rotationMode;
     const question = buildTestQuestion(
       { level: getNextLevel(answers), mode, usedWordIds },
       context,

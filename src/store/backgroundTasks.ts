@@ -5,6 +5,7 @@ import type { Unsubscribe } from '../services/device';
 import type { AppStores } from './appStores';
 
 const SYNC_DEBOUNCE_MS = 20_000;
+const WRITE_RETRY_DELAY_MS = 5000;
 
 /** Updates the displayed time at midnight, when a card becomes due, and on the foreground. */
 function startTimeUpdates({
@@ -56,6 +57,19 @@ function startSync({ sync, records, services: { device, syncStore } }: AppStores
   ];
 }
 
+function startWriteRetries({ records }: AppStores): Unsubscribe[] {
+  let timer: ReturnType<typeof setTimeout> | undefined;
+
+  function scheduleRetry(): void {
+    clearTimeout(timer);
+    if (records.status.getState().hasUnsavedChanges)
+      timer = setTimeout(records.retryUnsavedChanges, WRITE_RETRY_DELAY_MS);
+  }
+
+  scheduleRetry();
+  return [records.status.subscribe(scheduleRetry), () => clearTimeout(timer)];
+}
+
 function startEntitlementUpdates({
   actions,
   services: { billing, device },
@@ -75,6 +89,7 @@ export function startBackgroundTasks(stores: AppStores): Unsubscribe {
   const subscriptions = [
     ...startTimeUpdates(stores),
     ...startSync(stores),
+    ...startWriteRetries(stores),
     ...startEntitlementUpdates(stores),
     // A player that the system paused would otherwise resume on the next foreground.
     stores.services.device.subscribeToForeground((isForeground) => {

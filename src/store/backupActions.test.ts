@@ -1,5 +1,5 @@
 import { getRecords, openTestStores } from '../../test/support/openTestStores';
-import { openSyncedDevices, syncInTurn } from '../../test/support/syncedDevices';
+import { openSyncedDevices, syncSequentially } from '../../test/support/syncedDevices';
 
 let phone, tablet, clock, articleId;
 
@@ -28,9 +28,9 @@ test('a backup does not carry the entitlement', async () => {
 
 test('progress imported after a reset survives a sync', async () => {
   phone.actions.resetProgress();
-  await syncInTurn([phone, tablet]);
+  await syncSequentially([phone, tablet]);
   await phone.actions.importBackup();
-  await syncInTurn([phone, tablet]);
+  await syncSequentially([phone, tablet]);
   expect(getRecords(tablet).cards.has('garden-noun')).toBe(true);
 });
 
@@ -55,7 +55,7 @@ test('a backup restores a deleted article', async () => {
 
 test('importing a backup duplicates no answer', async () => {
   await phone.actions.importBackup();
-  expect((await phone.records.history.readTable('answers')).size).toBe(1);
+  expect((await phone.records.storageReader.readTable('answers')).size).toBe(1);
 });
 
 test('a backup that an editor saved with a byte order mark and CRLF is accepted', async () => {
@@ -88,7 +88,7 @@ test('an import survives an earlier reset that has not synced yet', async () => 
   tablet.actions.resetProgress();
   clock.advanceBy(1000);
   await phone.actions.importBackup();
-  await syncInTurn([tablet, phone]);
+  await syncSequentially([tablet, phone]);
   expect(getRecords(phone).cards.has('garden-noun')).toBe(true);
 });
 
@@ -107,6 +107,6 @@ test('an old backup on another device does not undo “I already know this”', 
   clock.advanceBy(1000);
   tablet.services.backupFiles.file = phone.services.backupFiles.file;
   await tablet.actions.importBackup();
-  await syncInTurn([tablet, phone]);
+  await syncSequentially([tablet, phone]);
   expect(getRecords(phone).cards.get('garden-noun').state).toBe('mastered');
 });

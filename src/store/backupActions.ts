@@ -22,8 +22,8 @@ export function createBackupActions(
   { backupFiles, clock }: Pick<Services, 'backupFiles' | 'clock'>,
 ): BackupActions {
   async function readAllRecords(): Promise<RecordMaps> {
-    const answers = await records.history.readTable('answers');
-    const attempts = await records.history.readTable('attempts');
+    const answers = await records.storageReader.readTable('answers');
+    const attempts = await records.storageReader.readTable('attempts');
     return { ...records.state.getState(), answers, attempts };
   }
 

@@ -22,7 +22,7 @@ export interface RecordStore {
   /** Every record except the history: `answers` and `attempts` are always empty here. */
   state: StoreApi<RecordMaps>;
   status: StoreApi<StorageStatus>;
-  history: Omit<RecordStorage, 'writeChanges'>;
+  storageReader: Omit<RecordStorage, 'writeChanges'>;
   /** Updates `state` at once, and resolves to whether storage has the changes too. */
   commitChanges(saved: Partial<RecordLists>, deleted?: Partial<RecordLists>): Promise<boolean>;
   retryUnsavedChanges(): void;
@@ -83,5 +83,5 @@ export async function openRecordStore(keyValueStore: KeyValueStore): Promise<Rec
   const retryUnsavedChanges = (): void => void commitChanges({});
   // Replays the journal of a write that the last run did not finish.
   retryUnsavedChanges();
-  return { state, status, history: storage, commitChanges, retryUnsavedChanges };
+  return { state, status, storageReader: storage, commitChanges, retryUnsavedChanges };
 }

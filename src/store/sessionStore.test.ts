@@ -10,5 +10,5 @@ test('a double tap records one answer', async () => {
   ).getState();
   submitResponse({ kind: 'choice', optionIndex: 0 });
   submitResponse({ kind: 'choice', optionIndex: 1 });
-  expect((await stores.records.history.readTable('answers')).size).toBe(1);
+  expect((await stores.records.storageReader.readTable('answers')).size).toBe(1);
 });

@@ -2,15 +2,19 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { buildQuestion, type QuestionContext } from '../domain/quiz/buildQuestion';
 import { gradeResponse } from '../domain/quiz/gradeResponse';
-import type { Question, QuizMode, QuizResponse, SessionAnswer } from '../domain/quiz/question';
+import {
+  type Question,
+  type QuizMode,
+  type QuizResponse,
+  type SessionAnswer,
+  TEXT_MODE,
+} from '../domain/quiz/question';
 import { hasBeenStudied } from '../domain/review/reviewCard';
 import { selectSessionWordIds, type SessionSource } from '../domain/review/studyQueue';
 import { getSetting } from '../domain/settings/settings';
 import type { AppStores } from './appStores';
 import { selectIsUnlocked } from './selectors';
 import type { Undo } from './studyActions';
-
-const TEXT_MODE = 'wt';
 
 export interface SessionState {
   mode: QuizMode;

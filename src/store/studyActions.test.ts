@@ -1,8 +1,8 @@
 import {
+  flushWrites,
   getRecords,
   openTestStores,
   restartStores,
-  waitForWrites,
 } from '../../test/support/openTestStores';
 import { MS_PER_DAY } from '../domain/common/dates';
 
@@ -12,13 +12,13 @@ test.each([0, 1])(
     const stores = await openTestStores();
     const { values } = stores.services.keyValueStore;
     if (earlierCount > 0) stores.actions.recordAnswer('garden-noun', 'wt', true);
-    await waitForWrites(stores);
+    await flushWrites(stores);
     const expectedValues = new Map(values);
 
     stores.services.clock.advanceBy(1000);
     const undo = stores.actions.recordAnswer('garden-noun', 'wt', false);
     undo();
-    await waitForWrites(stores);
+    await flushWrites(stores);
     expect(values).toEqual(expectedValues);
   },
 );

@@ -27,10 +27,15 @@ export function createStudyActions(
   records: RecordStore,
   { clock, device }: Pick<Services, 'clock' | 'device'>,
 ): StudyActions {
+  // Today's counts may be in an unreadable value; counting under a new id leaves them intact.
+  const deviceId = records.status.getState().formatProblem
+    ? device.createId()
+    : device.getDeviceId();
+
   function incrementCounts(increments: Partial<DailyCounts>, now: Date): DailyStat {
     const { dailyStats, resets } = records.state.getState();
     // A reset starts new counters, so a backup from earlier that day adds to them.
-    const counterId = `${device.getDeviceId()}/${getResetAt(resets.values())}`;
+    const counterId = `${deviceId}/${getResetAt(resets.values())}`;
     return incrementDailyStat(dailyStats, increments, counterId, now);
   }
 

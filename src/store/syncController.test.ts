@@ -2,7 +2,7 @@ import { deflateRawSync } from 'node:zlib';
 
 import { createSeededRandom } from '../../test/fakes/seededRandom';
 import { getRecords } from '../../test/support/openTestStores';
-import { openSyncedDevices, syncInTurn } from '../../test/support/syncedDevices';
+import { openSyncedDevices, syncSequentially } from '../../test/support/syncedDevices';
 import { getWordStatus } from '../domain/review/reviewCard';
 
 let cloud, clock, phone, tablet;
@@ -25,7 +25,7 @@ test('a later choice on a fresh install overwrites only that setting', async () 
   phone.actions.updateSetting('dailyGoal', 30);
   clock.advanceBy(1000);
   tablet.actions.updateSetting('lang', 'ko');
-  await syncInTurn([phone, tablet, phone]);
+  await syncSequentially([phone, tablet, phone]);
   expect(getSettingValues(phone)).toEqual({ dailyGoal: 30, lang: 'ko' });
 });
 
@@ -38,7 +38,7 @@ test('the entitlement and the reminder settings stay on the device', async () =>
 
 test('a synced card is identical on both devices', async () => {
   phone.actions.recordAnswer('garden-noun', 'wt', false);
-  await syncInTurn([phone, tablet]);
+  await syncSequentially([phone, tablet]);
   expect(getRecords(tablet).cards).toEqual(getRecords(phone).cards);
 });
 
@@ -46,15 +46,15 @@ test('adding a word to review does not overwrite its earlier review on another d
   phone.actions.recordAnswer('garden-noun', 'wt', true);
   clock.advanceBy(1000);
   tablet.actions.addToReview('garden-noun');
-  await syncInTurn([tablet, phone, tablet]);
+  await syncSequentially([tablet, phone, tablet]);
   expect(getRecords(tablet).cards.get('garden-noun').intervalDays).toBe(1);
 });
 
 test('undoing “I already know this” reaches a device that has synced it', async () => {
   const undo = phone.actions.markWordsKnown(['garden-noun']);
-  await syncInTurn([phone, tablet]);
+  await syncSequentially([phone, tablet]);
   undo();
-  await syncInTurn([phone, tablet]);
+  await syncSequentially([phone, tablet]);
   expect(getWordStatus(getRecords(tablet).cards.get('garden-noun'))).toBe('new');
 });
 
@@ -79,7 +79,7 @@ test('a value from a newer app is kept, and reported', async () => {
 test('an unreadable value is replaced by the local records', async () => {
   cloud.values.set('settings.all', 'not base64!');
   phone.actions.updateSetting('lang', 'ko');
-  await syncInTurn([phone, tablet]);
+  await syncSequentially([phone, tablet]);
   expect(getSettingValues(tablet)).toEqual({ lang: 'ko' });
 });
 
@@ -95,7 +95,7 @@ describe('with more articles than fit', () => {
       ).join('');
       phone.actions.saveArticle({ title: String(index), body });
     }
-    await syncInTurn([phone, tablet]);
+    await syncSequentially([phone, tablet]);
   });
 
   test('the newest ones sync', () => {
@@ -113,6 +113,6 @@ describe('with more articles than fit', () => {
 test('a device with a full disk does not remove synced attempts from the cloud', async () => {
   phone.actions.recordSpeakingAttempt({ target: 'Hi', recognized: 'hi', score: 100 });
   tablet.services.keyValueStore.capacity = 0;
-  await syncInTurn([phone, tablet]);
+  await syncSequentially([phone, tablet]);
   expect(cloud.values.has('attempts.all')).toBe(true);
 });

@@ -21,7 +21,7 @@ function createReplica(records: RecordStore, isPaused: () => boolean): LocalRepl
   return {
     isPaused,
     async readRecords() {
-      const attempts = await records.history.readLatestAttempts(SYNCED_ATTEMPT_COUNT);
+      const attempts = await records.storageReader.readLatestAttempts(SYNCED_ATTEMPT_COUNT);
       return { ...records.state.getState(), attempts: indexRecords(attempts) };
     },
     mergeRecords: (incoming) =>

@@ -1,7 +1,7 @@
 import { array, assert, asyncProperty, boolean, constantFrom, nat, record } from 'fast-check';
 
 import { getRecords } from '../../test/support/openTestStores';
-import { openSyncedDevices, syncInTurn } from '../../test/support/syncedDevices';
+import { openSyncedDevices, syncSequentially } from '../../test/support/syncedDevices';
 import { sumNumbers } from '../domain/common/arrays';
 import { listUserArticles } from '../domain/reading/article';
 
@@ -56,7 +56,7 @@ function assertAfterAnyHistory(operationNames, verify) {
         clock.advanceBy(3_600_000);
         await OPERATIONS[name]({ ...parameters, devices, device: devices[deviceIndex], expected });
       }
-      await syncInTurn([...devices, ...devices]);
+      await syncSequentially([...devices, ...devices]);
       verify(devices.map(getRecords), expected);
     },
   );

@@ -32,7 +32,7 @@ describe.each([
     expect(calculateContrast(colors[foreground], colors[background])).toBeGreaterThanOrEqual(4.5);
   });
 
-  test.each([...LEVELS, 'primaryText', 'error'])(
+  test.each([...LEVELS, 'primaryText', 'error', 'warning', 'info'])(
     '%s on its tint has a contrast of at least 4.5',
     (name) => {
       expect(calculateContrast(colors[name], getTint(colors, name))).toBeGreaterThanOrEqual(4.5);

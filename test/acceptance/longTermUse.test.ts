@@ -1,7 +1,7 @@
 import { createLongTermProfile, simulateLearner } from '../fakes/simulateLearner';
 import { fullWordBank } from '../support/fullWordBank';
 import { getRecords, openTestStores, restartStores } from '../support/openTestStores';
-import { openSyncedDevices, syncInTurn } from '../support/syncedDevices';
+import { openSyncedDevices, syncSequentially } from '../support/syncedDevices';
 import { TEST_NOW } from '../support/testTime';
 
 describe('after three years, with every word studied, 100,000 answers and 10,000 attempts', () => {
@@ -17,15 +17,15 @@ describe('after three years, with every word studied, 100,000 answers and 10,000
       simulateLearner(fullWordBank, createLongTermProfile(fullWordBank, TEST_NOW)),
     );
     phone = await restartStores(phone);
-    await syncInTurn([phone, tablet]);
+    await syncSequentially([phone, tablet]);
   });
 
   async function countRecords(stores) {
-    const { history } = stores.records;
+    const { storageReader } = stores.records;
     return [
       getRecords(stores).cards.size,
-      (await history.readTable('answers')).size,
-      (await history.readTable('attempts')).size,
+      (await storageReader.readTable('answers')).size,
+      (await storageReader.readTable('attempts')).size,
     ];
   }
 

@@ -139,3 +139,10 @@ describe('with typed answers', () => {
     expect(screen.getByTestId('diff-miss')).toHaveTextContent(firstWord.headword[0]);
   });
 });
+
+test('Listening without any voice says so', async () => {
+  const services = await launchApp({ settings: { quizMode: 'listen' } });
+  services.deviceVoice.isAvailable = false;
+  await pressControls('Learn new');
+  expect(screen.getByText(/No English voice is available/)).toBeOnTheScreen();
+});

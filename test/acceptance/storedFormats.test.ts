@@ -54,7 +54,7 @@ const STORED_RECORDS = {
 
 async function expectRecords({ records }, expectedRecords) {
   for (const [type, expected] of Object.entries(expectedRecords)) {
-    expect([...(await records.history.readTable(type)).values()]).toMatchObject(expected);
+    expect([...(await records.storageReader.readTable(type)).values()]).toMatchObject(expected);
   }
 }
 

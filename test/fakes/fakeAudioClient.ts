@@ -8,7 +8,7 @@ export const FAKE_TIMINGS: WordTiming[] = [
 const MP3_FRAME_HEADER = [0xff, 0xfb, 0x90, 0x00];
 
 /** Returns one short clip for any key. */
-export interface FakeAudioClient extends AudioClient {
+interface FakeAudioClient extends AudioClient {
   behavior: 'ok' | 'notFound' | 'dropConnection';
   delayMs: number;
   bytes: Uint8Array<ArrayBuffer>;

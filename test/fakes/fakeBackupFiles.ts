@@ -1,6 +1,6 @@
 import type { BackupFiles } from '../../src/services/backupFiles';
 
-export interface FakeBackupFiles extends BackupFiles {
+interface FakeBackupFiles extends BackupFiles {
   /** The last saved file, which is also the one that the picker returns. */
   file: { text: string; byteCount?: number } | null;
 }

@@ -13,7 +13,7 @@ export const TEST_PURCHASE: BillingResult = {
   purchasedAt: '2027-01-01T00:00:00.000Z',
 };
 
-export interface FakeBilling extends Billing {
+interface FakeBilling extends Billing {
   purchaseOutcome: (typeof PURCHASE_OUTCOMES)[number];
   /** What the store account owns. */
   ownership: BillingResult;

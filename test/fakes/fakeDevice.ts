@@ -1,6 +1,6 @@
 import type { Device } from '../../src/services/device';
 
-export interface FakeDevice extends Device {
+interface FakeDevice extends Device {
   languageTags: string[];
   haptics: boolean[];
   settingsOpenCount: number;

@@ -1,7 +1,7 @@
 import type { PermissionState } from '../../src/services/device';
 import type { ReminderScheduler, ReminderTexts } from '../../src/services/reminderScheduler';
 
-export interface FakeReminderScheduler extends ReminderScheduler {
+interface FakeReminderScheduler extends ReminderScheduler {
   permission: PermissionState;
   scheduledDates: readonly Date[];
   scheduledTexts?: ReminderTexts;

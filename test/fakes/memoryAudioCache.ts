@@ -1,6 +1,6 @@
 import type { AudioCache, CachedClip, DownloadedClip } from '../../src/services/audio';
 
-export interface MemoryAudioCache extends AudioCache {
+interface MemoryAudioCache extends AudioCache {
   clips: Map<string, CachedClip>;
 }
 

@@ -4,13 +4,12 @@ import type { KeyValueStore } from '../../src/services/keyValueStore';
 const MAXIMUM_READABLE_LENGTH = 2_000_000;
 const DEFAULT_CAPACITY = 64_000_000;
 
-export interface MemoryKeyValueStore extends KeyValueStore {
+interface MemoryKeyValueStore extends KeyValueStore {
   values: Map<string, string>;
   /** The total length of the values above which a write fails. */
   capacity: number;
   /** Counts down with each write or removal. At 0, all of them fail, as after a crash. */
   remainingWriteCount: number;
-  writtenLength: number;
 }
 
 /** An in-memory AsyncStorage with Android's limits. */
@@ -26,14 +25,12 @@ export function createMemoryKeyValueStore(
       throw new Error(`simulated write failure for key "${key}"`);
     if (value !== '' && totalLength > store.capacity) throw new Error('database or disk is full');
     store.remainingWriteCount -= 1;
-    store.writtenLength += value.length;
   }
 
   const store: MemoryKeyValueStore = {
     values,
     capacity: DEFAULT_CAPACITY,
     remainingWriteCount: Infinity,
-    writtenLength: 0,
     getAllKeys: async () => [...values.keys()],
     async getItem(key) {
       const value = values.get(key) ?? null;

@@ -4,14 +4,14 @@ const QUOTA_BYTES = 1_048_576;
 
 type Listener = (failure: SyncStoreFailure | null) => void;
 
-export interface MemorySyncStore extends SyncStore {
+interface MemorySyncStore extends SyncStore {
   pullFailure: SyncStoreFailure | null;
   /** A push fails as `unreachable` after writing this many keys. */
   pushKeyLimit: number;
 }
 
 /** One iCloud account, to which any number of devices connect. */
-export interface MemoryCloud {
+interface MemoryCloud {
   values: Map<string, string>;
   countBytes(): number;
   connectDevice(): MemorySyncStore;

@@ -6,14 +6,14 @@ import type {
   PlaybackOutcome,
 } from '../../src/services/audio';
 
-export const WORD_DURATION_MS = 400;
+const WORD_DURATION_MS = 400;
 
-export interface SilentVoice extends DeviceVoice {
+interface SilentVoice extends DeviceVoice {
   isAvailable: boolean;
   utterances: { text: string; rate: number }[];
 }
 
-export interface SilentPlayer extends AudioPlayer {
+interface SilentPlayer extends AudioPlayer {
   canDecode: boolean;
   playedClips: { uri: string; rate: number }[];
 }

@@ -24,7 +24,7 @@ export interface LearnerProfile {
   lastSessionAt: Date;
 }
 
-export type SimulatedRecords = Pick<RecordLists, 'cards' | 'dailyStats' | 'answers' | 'attempts'>;
+type SimulatedRecords = Pick<RecordLists, 'cards' | 'dailyStats' | 'answers' | 'attempts'>;
 
 /** Three years of daily study that reach every word. */
 export function createLongTermProfile(wordBank: WordBank, lastSessionAt: Date): LearnerProfile {

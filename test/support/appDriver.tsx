@@ -3,7 +3,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { App } from '../../src/App';
 import { createTestServices } from './createTestServices';
-import { getRecords, openTestStores, waitForWrites } from './openTestStores';
+import { flushWrites, getRecords, openTestStores } from './openTestStores';
 
 /** Longer than every animation and the double-tap guard. */
 const SETTLE_MS = 400;
@@ -45,7 +45,7 @@ export async function createLearner({
   );
   if (isUnlocked) await stores.actions.buyUnlock();
   await prepare?.(stores);
-  await waitForWrites(stores);
+  await flushWrites(stores);
   return services;
 }
 

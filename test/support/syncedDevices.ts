@@ -18,6 +18,6 @@ export async function openSyncedDevices(deviceCount) {
   return { cloud, clock, devices };
 }
 
-export async function syncInTurn(devices) {
+export async function syncSequentially(devices) {
   for (const device of devices) await device.sync.requestSync();
 }

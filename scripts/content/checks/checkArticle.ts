@@ -3,7 +3,7 @@ import type { ComprehensionQuestion, CuratedArticle } from '../../../src/domain/
 import { listWordTokens } from '../../../src/domain/reading/tokenizeText';
 import { compareLevels, type Level } from '../../../src/domain/words/level';
 import type { WordBank } from '../../../src/domain/words/wordBank';
-import type { FieldFault } from '../fault';
+import type { FieldError } from '../validationError';
 
 const WORD_COUNT_RANGES: Record<Level, [minimum: number, maximum: number]> = {
   A1: [100, 160],
@@ -20,7 +20,7 @@ const MAXIMUM_CUED_ANSWER_COUNT = 2;
 function* checkVocabulary(
   { title, body, level }: CuratedArticle,
   wordBank: WordBank,
-): Generator<FieldFault> {
+): Generator<FieldError> {
   const tokens = listWordTokens(`${title}\n\n${body}`).map((token) => ({
     text: token.text,
     levels: wordBank.findWordIds(token.lookupKey).map((wordId) => wordBank.getLevel(wordId)),
@@ -52,7 +52,7 @@ function isAnswerLongest({ options, answerIndex }: ComprehensionQuestion): boole
   );
 }
 
-function* checkAnswerCues(questions: readonly ComprehensionQuestion[]): Generator<FieldFault> {
+function* checkAnswerCues(questions: readonly ComprehensionQuestion[]): Generator<FieldError> {
   for (const [index, { options, answerIndex }] of questions.entries()) {
     if (new Set(options).size < options.length)
       yield { field: `questions.${index}.options`, message: 'repeats an option' };
@@ -74,7 +74,7 @@ function* checkAnswerCues(questions: readonly ComprehensionQuestion[]): Generato
   }
 }
 
-export function* checkArticle(article: CuratedArticle, wordBank: WordBank): Generator<FieldFault> {
+export function* checkArticle(article: CuratedArticle, wordBank: WordBank): Generator<FieldError> {
   const [minimum, maximum] = WORD_COUNT_RANGES[article.level];
   const wordCount = listWordTokens(article.body).length;
   if (wordCount < minimum || wordCount > maximum) {

@@ -1,7 +1,7 @@
 import type { CuratedArticle } from '../../../src/domain/reading/article';
 import { type Level, LEVELS } from '../../../src/domain/words/level';
 import type { WordEntry } from '../../../src/domain/words/word';
-import type { Fault } from '../fault';
+import type { ValidationError } from '../validationError';
 
 const FREE_WORD_COUNTS: Record<Level, number> = { A1: 20, A2: 20, B1: 20, B2: 16, C1: 12, C2: 12 };
 
@@ -83,7 +83,7 @@ function listFreeTierRules(level: Level, entries: readonly WordEntry[]): CountRu
   ];
 }
 
-function findCountFaults(file: string, rules: readonly CountRule[]): Fault[] {
+function findCountErrors(file: string, rules: readonly CountRule[]): ValidationError[] {
   return rules
     .filter(({ actual, minimum, isExact }) => (isExact ? actual !== minimum : actual < minimum))
     .map(({ field, subject, actual, minimum, isExact }) => ({
@@ -97,7 +97,7 @@ function findCountFaults(file: string, rules: readonly CountRule[]): Fault[] {
 export function checkCounts(
   entries: readonly WordEntry[],
   articles: readonly CuratedArticle[],
-): Fault[] {
+): ValidationError[] {
   const articleRules = LEVELS.map((level) => ({
     field: 'level',
     subject: `${level} articles`,
@@ -105,7 +105,7 @@ export function checkCounts(
     minimum: 8,
   }));
   return [
-    ...findCountFaults('words', listWordCountRules(entries)),
-    ...findCountFaults('articles', articleRules),
+    ...findCountErrors('words', listWordCountRules(entries)),
+    ...findCountErrors('articles', articleRules),
   ];
 }

@@ -1,12 +1,13 @@
 import { splitIntoTiles } from '../../../src/domain/quiz/tiles';
 import { foldText } from '../../../src/domain/reading/lookupKey';
 import { findHeadwordRange, findPhraseRanges } from '../../../src/domain/words/findHeadword';
+import { IPA_VOWELS } from '../../../src/domain/words/ipa';
 import { isContentWord, type WordEntry } from '../../../src/domain/words/word';
-import type { FieldFault } from '../fault';
+import type { FieldError } from '../validationError';
 
 const IPA_SYMBOLS = /^[abdefhijklmnoprstuvwzæðŋɑɔəɛɜɡɪʃʊʌʒθˈˌː ]+$/;
-const IPA_VOWEL = /[aeɔ]ɪ|[ao]ʊ|[aeiouæɑɔəɛɜɪʊʌ]/g;
-const STRESS_INSIDE_FIRST_SYLLABLE = /(?:^| )[^aeiouæɑɔəɛɜɪʊʌˈˌ ]+[ˈˌ]/;
+const SYLLABLE_NUCLEUS = new RegExp(`[aeɔ]ɪ|[ao]ʊ|[${IPA_VOWELS}]`, 'g');
+const STRESS_INSIDE_FIRST_SYLLABLE = new RegExp(`(?:^| )[^${IPA_VOWELS}ˈˌ ]+[ˈˌ]`);
 const COMPLETE_SENTENCE = /^[A-Z0-9$].*[.?!]$/;
 
 function createSlug(text: string): string {
@@ -20,14 +21,14 @@ function* checkWordCount(
   text: string,
   minimum: number,
   maximum: number,
-): Generator<FieldFault> {
+): Generator<FieldError> {
   const wordCount = text.split(' ').length;
   if (wordCount < minimum || wordCount > maximum) {
     yield { field, message: `has ${wordCount} words, expected ${minimum} to ${maximum}` };
   }
 }
 
-function* checkId({ id, headword, pos }: WordEntry): Generator<FieldFault> {
+function* checkId({ id, headword, pos }: WordEntry): Generator<FieldError> {
   const expectedId = createSlug(`${headword} ${pos}`);
   if (id.replace(/-\d+$/, '') !== expectedId) {
     yield {
@@ -37,8 +38,8 @@ function* checkId({ id, headword, pos }: WordEntry): Generator<FieldFault> {
   }
 }
 
-function* checkPronunciation({ ipa, headword, spokenText }: WordEntry): Generator<FieldFault> {
-  const syllableCount = ipa.match(IPA_VOWEL)?.length ?? 0;
+function* checkPronunciation({ ipa, headword, spokenText }: WordEntry): Generator<FieldError> {
+  const syllableCount = ipa.match(SYLLABLE_NUCLEUS)?.length ?? 0;
   if (!IPA_SYMBOLS.test(ipa))
     yield { field: 'ipa', message: `"${ipa}" has a symbol outside the General American set` };
   if (syllableCount > 1 && !ipa.includes('ˈ'))
@@ -50,7 +51,7 @@ function* checkPronunciation({ ipa, headword, spokenText }: WordEntry): Generato
   }
 }
 
-function* checkDefinition(entry: WordEntry): Generator<FieldFault> {
+function* checkDefinition(entry: WordEntry): Generator<FieldError> {
   yield* checkWordCount('definition', entry.definition, 1, 14);
   if (findHeadwordRange(entry.definition, entry)) {
     yield { field: 'definition', message: `contains a form of the headword "${entry.headword}"` };
@@ -60,7 +61,7 @@ function* checkDefinition(entry: WordEntry): Generator<FieldFault> {
 function* checkFillBlankSentence({
   examples: [sentence],
   headword,
-}: WordEntry): Generator<FieldFault> {
+}: WordEntry): Generator<FieldError> {
   const field = 'examples.0';
   yield* checkWordCount(field, sentence, 6, 14);
   const ranges = findPhraseRanges(sentence, headword);
@@ -75,7 +76,7 @@ function* checkFillBlankSentence({
   }
 }
 
-function* checkShortSentence(entry: WordEntry): Generator<FieldFault> {
+function* checkShortSentence(entry: WordEntry): Generator<FieldError> {
   const field = 'examples.1';
   const [, sentence] = entry.examples;
   yield* checkWordCount(field, sentence, 4, 8);
@@ -92,7 +93,7 @@ function* checkShortSentence(entry: WordEntry): Generator<FieldFault> {
   }
 }
 
-function* checkCollocations(entry: WordEntry): Generator<FieldFault> {
+function* checkCollocations(entry: WordEntry): Generator<FieldError> {
   const field = 'collocations';
   if (isContentWord(entry) && entry.collocations.length !== 2) {
     yield {
@@ -107,7 +108,7 @@ function* checkCollocations(entry: WordEntry): Generator<FieldFault> {
 }
 
 /** Checks the rules that need no other entry. */
-export function* checkEntry(entry: WordEntry): Generator<FieldFault> {
+export function* checkEntry(entry: WordEntry): Generator<FieldError> {
   yield* checkId(entry);
   yield* checkPronunciation(entry);
   yield* checkDefinition(entry);

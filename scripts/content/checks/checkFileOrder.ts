@@ -1,8 +1,8 @@
 import type { WordEntry } from '../../../src/domain/words/word';
-import type { Fault, Located } from '../fault';
+import type { Located, ValidationError } from '../validationError';
 
 /** Checks that each entry is in the file of its first letter, in strictly ascending id order. */
-export function checkFileOrder(entries: readonly Located<WordEntry>[]): Fault[] {
+export function checkFileOrder(entries: readonly Located<WordEntry>[]): ValidationError[] {
   return entries.flatMap(({ file, line, value: { id } }, index) => {
     const expectedFile = `words/${id.charAt(0)}.jsonl`;
     if (file !== expectedFile)

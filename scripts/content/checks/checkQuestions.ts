@@ -6,7 +6,7 @@ import {
   type WordEntry,
 } from '../../../src/domain/words/word';
 import type { WordBank } from '../../../src/domain/words/wordBank';
-import type { FieldFault } from '../fault';
+import type { FieldError } from '../validationError';
 
 /** Only the options of Word→Translation depend on the language. */
 const VARIANTS: readonly { mode: QuizMode; language: MeaningLanguage }[] = [
@@ -16,7 +16,7 @@ const VARIANTS: readonly { mode: QuizMode; language: MeaningLanguage }[] = [
 ];
 
 /** Builds the app's own questions for `entry`, and checks that each has four different options. */
-export function* checkQuestions(entry: WordEntry, wordBank: WordBank): Generator<FieldFault> {
+export function* checkQuestions(entry: WordEntry, wordBank: WordBank): Generator<FieldError> {
   const context = {
     wordBank,
     isFreeOnly: entry.freeTier,

@@ -1,15 +1,21 @@
 import { groupItems } from '../../../src/domain/common/arrays';
+import { areRelatedWords } from '../../../src/domain/quiz/distractors';
 import { findPhraseRanges } from '../../../src/domain/words/findHeadword';
 import { listAdjacentLevels } from '../../../src/domain/words/level';
 import type { WordEntry } from '../../../src/domain/words/word';
-import { collectFaults, type Fault, type FieldFault, type Located } from '../fault';
+import {
+  collectErrors,
+  type FieldError,
+  type Located,
+  type ValidationError,
+} from '../validationError';
 
 type SensesByHeadword = ReadonlyMap<string, readonly WordEntry[]>;
 
 function* checkFamily(
   entry: WordEntry,
   entriesById: ReadonlyMap<string, WordEntry>,
-): Generator<FieldFault> {
+): Generator<FieldError> {
   for (const familyId of entry.familyIds) {
     const member = entriesById.get(familyId);
     if (!member || member === entry) {
@@ -25,7 +31,7 @@ function* checkFamily(
 function* checkBlankDistractors(
   entry: WordEntry,
   sensesByHeadword: SensesByHeadword,
-): Generator<FieldFault> {
+): Generator<FieldError> {
   const field = 'blankDistractors';
   if (new Set([entry.headword, ...entry.blankDistractors]).size <= entry.blankDistractors.length) {
     yield { field, message: 'repeats a distractor or the headword' };
@@ -44,13 +50,16 @@ function* checkBlankDistractors(
         field,
         message: `"${headword}" is not a ${entry.freeTier ? 'free ' : ''}${entry.pos} within one level of ${entry.level}`,
       };
-    } else if (entry.synonyms.includes(headword) || entry.familyIds.includes(distractor.id)) {
-      yield { field, message: `"${headword}" is a synonym or family word` };
+    } else if (areRelatedWords(entry, distractor)) {
+      yield {
+        field,
+        message: `"${headword}" is a synonym or family word, or shares a translation`,
+      };
     }
   }
 }
 
-function* checkSenses(entry: WordEntry, sensesByHeadword: SensesByHeadword): Generator<FieldFault> {
+function* checkSenses(entry: WordEntry, sensesByHeadword: SensesByHeadword): Generator<FieldError> {
   for (const synonym of entry.synonyms) {
     if (!sensesByHeadword.has(synonym))
       yield { field: 'synonyms', message: `"${synonym}" is not a headword` };
@@ -73,11 +82,11 @@ function* checkSenses(entry: WordEntry, sensesByHeadword: SensesByHeadword): Gen
 }
 
 /** Checks each id and headword by which an entry refers to another. */
-export function checkReferences(entries: readonly Located<WordEntry>[]): Fault[] {
+export function checkReferences(entries: readonly Located<WordEntry>[]): ValidationError[] {
   const values = entries.map(({ value }) => value);
   const entriesById = new Map(values.map((entry) => [entry.id, entry]));
   const sensesByHeadword = groupItems(values, (entry) => entry.headword);
-  return collectFaults(entries, (entry) => [
+  return collectErrors(entries, (entry) => [
     ...checkFamily(entry, entriesById),
     ...checkBlankDistractors(entry, sensesByHeadword),
     ...checkSenses(entry, sensesByHeadword),

@@ -1,7 +1,7 @@
 import { groupItems } from '../../../src/domain/common/arrays';
 import { findHeadwordRange } from '../../../src/domain/words/findHeadword';
 import type { WordEntry } from '../../../src/domain/words/word';
-import type { Fault, Located, SourceLocation } from '../fault';
+import type { Located, SourceLocation, ValidationError } from '../validationError';
 
 const MAXIMUM_FRAME_COUNT = 3;
 
@@ -18,7 +18,10 @@ function createSentenceFrame(sentence: string, entry: WordEntry): string {
     : sentence;
 }
 
-function findRepeatedTexts(fieldTexts: readonly FieldText[], maximumCount: number): Fault[] {
+function findRepeatedTexts(
+  fieldTexts: readonly FieldText[],
+  maximumCount: number,
+): ValidationError[] {
   return [...groupItems(fieldTexts, ({ text }) => text.toLowerCase()).values()].flatMap((group) =>
     group.slice(maximumCount).map(({ text, ...location }) => ({
       ...location,
@@ -27,7 +30,7 @@ function findRepeatedTexts(fieldTexts: readonly FieldText[], maximumCount: numbe
   );
 }
 
-export function checkRepetition(entries: readonly Located<WordEntry>[]): Fault[] {
+export function checkRepetition(entries: readonly Located<WordEntry>[]): ValidationError[] {
   const listExamples = (getText: (sentence: string, entry: WordEntry) => string): FieldText[] =>
     entries.flatMap(({ file, line, value }) =>
       value.examples.map((sentence, index) => ({

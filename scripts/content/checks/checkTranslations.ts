@@ -4,7 +4,7 @@ import {
   type TranslationLanguage,
   type WordEntry,
 } from '../../../src/domain/words/word';
-import type { FieldFault } from '../fault';
+import type { FieldError } from '../validationError';
 
 const SCRIPT_BY_LANGUAGE: Record<TranslationLanguage, RegExp> = {
   th: /\p{Script=Thai}/u,
@@ -24,7 +24,7 @@ function isWrittenInScript(text: string, script: RegExp): boolean {
   return script.test(text) && /^[A-Za-z]*$/.test(otherLetters) && !/[a-z]{3}/.test(otherLetters);
 }
 
-export function* checkTranslations({ translations, pos }: WordEntry): Generator<FieldFault> {
+export function* checkTranslations({ translations, pos }: WordEntry): Generator<FieldError> {
   for (const language of TRANSLATION_LANGUAGES) {
     const translation = translations[language] ?? '';
     if (!isWrittenInScript(translation, SCRIPT_BY_LANGUAGE[language])) {

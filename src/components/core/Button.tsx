@@ -14,7 +14,7 @@ const VARIANTS = {
   disabled: { background: 'border', foreground: 'textMuted' },
 } satisfies Record<string, { background: ColorName | null; foreground: ColorName }>;
 
-export interface ButtonProps {
+interface ButtonProps {
   label: string;
   onPress: () => void;
   variant?: Exclude<keyof typeof VARIANTS, 'disabled'>;

@@ -1,7 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
 import type { ReactElement } from 'react';
 
-import type { TextRange } from '../../domain/reading/tokenizeText';
+import type { TextRange } from '../../domain/common/textRange';
 import { IconButton, type IconButtonProps } from './IconButton';
 
 /** The playback state and actions that a screen passes to its components. */

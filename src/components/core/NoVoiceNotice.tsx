@@ -8,7 +8,7 @@ export function NoVoiceNotice(): ReactElement {
   return (
     <Notice
       icon="volume-mute"
-      color="C2"
+      color="warning"
       message={t`No English voice is available. Go online, or add one in your phone’s settings.`}
     />
   );

@@ -4,7 +4,7 @@ import type { ColorName } from '../../theme';
 import { ThemedText } from './ThemedText';
 import { Touchable } from './Touchable';
 
-export interface TextButtonProps {
+interface TextButtonProps {
   label: string;
   onPress: () => void;
   color?: ColorName;

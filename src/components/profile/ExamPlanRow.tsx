@@ -26,7 +26,9 @@ export function ExamPlanRow({
     <ListRow
       title={t`Exam plan`}
       subtitle={progress ? describeProgress(progress) : t`Set a target and a date`}
-      leading={<IconTile icon="calendar" color={progress?.status === 'behind' ? 'C2' : 'A2'} />}
+      leading={
+        <IconTile icon="calendar" color={progress?.status === 'behind' ? 'warning' : 'A2'} />
+      }
       onPress={onPress}
     />
   );

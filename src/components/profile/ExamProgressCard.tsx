@@ -45,7 +45,7 @@ export function ExamProgressCard({
           </Column>
           <Badge
             text={t(EXAM_STATUS_NAMES[status])}
-            color={status === 'behind' || status === 'expired' ? 'C2' : 'primaryText'}
+            color={status === 'behind' || status === 'expired' ? 'warning' : 'primaryText'}
           />
         </Row>
       )}

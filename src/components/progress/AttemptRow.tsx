@@ -1,7 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
 import type { ReactElement } from 'react';
 
-import { PASSING_SPEECH_SCORE } from '../../domain/quiz/gradeResponse';
+import { isPassingSpeechScore } from '../../domain/quiz/gradeResponse';
 import type { SpeakingAttempt } from '../../domain/speaking/speakingAttempt';
 import { useFormatters } from '../../i18n/useFormatters';
 import { Badge } from '../core/Badge';
@@ -21,10 +21,7 @@ export function AttemptRow({
       title={target}
       subtitle={formatDate(new Date(at), 'time')}
       trailing={
-        <Badge
-          text={String(score)}
-          color={score >= PASSING_SPEECH_SCORE ? 'primaryText' : 'error'}
-        />
+        <Badge text={String(score)} color={isPassingSpeechScore(score) ? 'primaryText' : 'error'} />
       }
       statusLabel={t`Score: ${score} of 100`}
       onPress={onPress}

@@ -2,7 +2,7 @@ import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
 
 import { Column } from '../core/Stack';
 
-export const DOUBLE_TAP_INTERVAL_MS = 250;
+const DOUBLE_TAP_INTERVAL_MS = 250;
 
 /** Ignores touches just after mounting, so the second tap of a double tap cannot act on new content. */
 export function DoubleTapGuard({

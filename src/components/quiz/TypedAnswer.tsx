@@ -50,7 +50,7 @@ export function TypedAnswer({
       <GapPrompt sentence={sentence} isAnswered={isAnswered} />
       <Notice
         icon="bulb"
-        color="B1"
+        color="info"
         message={getDistinctTranslation(word, language) ?? word.definition}
       />
       <Column

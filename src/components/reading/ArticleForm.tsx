@@ -70,7 +70,7 @@ export function ArticleForm({
         <Caption>{t`${plural(missingCount, { one: 'Add # more character, not counting spaces.', other: 'Add # more characters, not counting spaces.' })}`}</Caption>
       )}
       {truncationWarning !== undefined && (
-        <Notice icon="cut" color="C2" message={truncationWarning} />
+        <Notice icon="cut" color="warning" message={truncationWarning} />
       )}
     </Column>
   );

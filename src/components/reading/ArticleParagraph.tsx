@@ -1,8 +1,9 @@
 import { memo, type ReactElement } from 'react';
 import { type LayoutRectangle, StyleSheet, Text } from 'react-native';
 
+import type { TextRange } from '../../domain/common/textRange';
 import type { Paragraph } from '../../domain/reading/layOutArticle';
-import { isTokenInRange, type TextRange } from '../../domain/reading/tokenizeText';
+import { isTokenInRange } from '../../domain/reading/tokenizeText';
 import { useColors } from '../../theme';
 import { ThemedText } from '../core/ThemedText';
 

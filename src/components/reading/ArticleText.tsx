@@ -3,8 +3,8 @@ import { type LayoutRectangle, ScrollView, StyleSheet, useWindowDimensions } fro
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { doRangesOverlap } from '../../domain/common/textRange';
 import type { Paragraph } from '../../domain/reading/layOutArticle';
-import { doRangesOverlap } from '../../domain/reading/tokenizeText';
 import { spacing } from '../../theme';
 import { ArticleParagraph, type ArticleParagraphProps } from './ArticleParagraph';
 

@@ -40,7 +40,7 @@ export function SyncStatusRow({
           {...retryProps}
           title={t`Not synced`}
           subtitle={t(FAILURE_MESSAGES[state.cause])}
-          leading={<IconTile icon="cloud-offline" color="C2" />}
+          leading={<IconTile icon="cloud-offline" color="warning" />}
         />
       );
     case 'syncing':

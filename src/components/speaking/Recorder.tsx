@@ -22,12 +22,12 @@ const STATUS_MESSAGES: Labels<RecorderStatus> = {
 
 interface RecorderProps {
   status: RecorderStatus;
-  levels: readonly number[];
+  volumes: readonly number[];
   onStart: () => void;
   onStop: () => void;
 }
 
-export function Recorder({ status, levels, onStart, onStop }: RecorderProps): ReactElement {
+export function Recorder({ status, volumes, onStart, onStop }: RecorderProps): ReactElement {
   const { t } = useLingui();
   const message = t(STATUS_MESSAGES[status]);
   const needsRetry = RETRY_STATUSES.includes(status);
@@ -35,11 +35,11 @@ export function Recorder({ status, levels, onStart, onStop }: RecorderProps): Re
   useAnnouncement(needsRetry ? message : undefined);
   return (
     <Column gap="sm" align="center">
-      <Waveform levels={levels} />
+      <Waveform volumes={volumes} />
       <ThemedText
         weight="semibold"
         align="center"
-        color={needsRetry ? 'C2' : 'text'}
+        color={needsRetry ? 'warning' : 'text'}
         maxFontSizeMultiplier={1.4}
       >
         {message}

@@ -36,7 +36,7 @@ export function SpeakingBlocked({
       {status === 'denied' && (
         <StatusMessage
           icon="mic-off"
-          color="C2"
+          color="warning"
           title={t`Enable microphone`}
           message={t`Wordstair needs the microphone and speech recognition to check what you say.`}
         >
@@ -46,7 +46,7 @@ export function SpeakingBlocked({
       {(status === 'offline' || status === 'unavailable') && (
         <StatusMessage
           icon="cloud-offline"
-          color="B1"
+          color="info"
           title={t`Speaking needs a connection`}
           message={t`This phone can’t recognize English by itself right now. Go online and try again.`}
         >

@@ -2,7 +2,7 @@ import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import type { ReactElement } from 'react';
 
-import { PASSING_SPEECH_SCORE } from '../../domain/quiz/gradeResponse';
+import { isPassingSpeechScore } from '../../domain/quiz/gradeResponse';
 import type { SpeechAssessment } from '../../domain/speaking/assessSpeech';
 import { useIsCompact } from '../../theme';
 import { Caption } from '../core/Caption';
@@ -28,7 +28,7 @@ export function SpeechResult({ assessment, playback, actions }: SpeechResultProp
   const { score, diff, differences, target, recognized } = assessment;
   const differenceCount = differences.length;
   const passTitle = differenceCount === 0 ? t`Perfect!` : t`Almost there`;
-  const title = score >= PASSING_SPEECH_SCORE ? passTitle : t`Try once more`;
+  const title = isPassingSpeechScore(score) ? passTitle : t`Try once more`;
   const scoreLabel = t`Score: ${score} of 100`;
   useAnnouncement(`${scoreLabel}. ${title}`);
 

@@ -6,22 +6,22 @@ import { radii, spacing, useColors, useIsCompact } from '../../theme';
 const BAR_COUNT = 31;
 const BAR_WIDTH = 5;
 
-/** Draws the latest microphone `levels`, each from 0 to 1, with the newest on the right. */
-export function Waveform({ levels }: { levels: readonly number[] }): ReactElement {
+/** Draws the latest microphone `volumes`, each from 0 to 1, with the newest on the right. */
+export function Waveform({ volumes }: { volumes: readonly number[] }): ReactElement {
   const colors = useColors();
   const maximumHeight = useIsCompact() ? 36 : 64;
   return (
     <View aria-hidden style={[styles.waveform, { height: maximumHeight }]}>
       {Array.from({ length: BAR_COUNT }, (_, barIndex) => {
-        const level = levels[levels.length - BAR_COUNT + barIndex];
-        const height = BAR_WIDTH + (level ?? 0) * (maximumHeight - BAR_WIDTH);
+        const volume = volumes[volumes.length - BAR_COUNT + barIndex];
+        const height = BAR_WIDTH + (volume ?? 0) * (maximumHeight - BAR_WIDTH);
         return (
           <View
             key={barIndex}
-            testID={level === undefined ? undefined : 'waveform-level'}
+            testID={volume === undefined ? undefined : 'waveform-sample'}
             style={[
               styles.bar,
-              { height, backgroundColor: level === undefined ? colors.border : colors.accent },
+              { height, backgroundColor: volume === undefined ? colors.border : colors.accent },
             ]}
           />
         );

@@ -10,7 +10,7 @@ interface StudyNoticeProps {
   isUnlocked: boolean;
   hasStudied: boolean;
   isGoalReached: boolean;
-  isReviewShareDone: boolean;
+  isReviewQuotaDone: boolean;
   onClearFilter: () => void;
   onUnlock: () => void;
 }
@@ -21,7 +21,7 @@ export function StudyNotice({
   isUnlocked,
   hasStudied,
   isGoalReached,
-  isReviewShareDone,
+  isReviewQuotaDone,
   onClearFilter,
   onUnlock,
 }: StudyNoticeProps): ReactElement | null {
@@ -59,7 +59,7 @@ export function StudyNotice({
       </Notice>
     );
   }
-  if (isReviewShareDone)
+  if (isReviewQuotaDone)
     return <Notice icon="cafe" message={t`Enough reviews for today. The rest can wait.`} />;
   if (isGoalReached) return <Notice icon="trophy" message={t`Daily goal reached. Well done!`} />;
   if (overview.dueCount > 0) return null;

@@ -14,7 +14,7 @@ interface TodayCardProps {
   dailyGoal: number;
   dueCount: number;
   /** Today's part of a backlog, or null when there is no backlog. */
-  reviewShare: number | null;
+  reviewQuota: number | null;
   newCount: number;
   onReview: () => void;
   onLearn: () => void;
@@ -25,7 +25,7 @@ export function TodayCard({
   learnedCount,
   dailyGoal,
   dueCount,
-  reviewShare,
+  reviewQuota,
   newCount,
   onReview,
   onLearn,
@@ -46,8 +46,8 @@ export function TodayCard({
           label={t`Daily goal: ${learnedCount} of ${dailyGoal} new words`}
         />
         <Row isFlexible isWrapping align="flex-start">
-          {reviewShare ? (
-            <Statistic value={reviewShare} label={t`today, of ${dueTotal} due`} />
+          {reviewQuota ? (
+            <Statistic value={reviewQuota} label={t`today, of ${dueTotal} due`} />
           ) : (
             <Statistic
               value={dueCount}

@@ -18,17 +18,17 @@ const NOTICES: Record<
   },
   pending: {
     icon: 'time',
-    color: 'B1',
+    color: 'info',
     text: msg`Your payment is waiting for approval. We will unlock everything when it arrives.`,
   },
   cancelled: {
     icon: 'information-circle',
-    color: 'B1',
+    color: 'info',
     text: msg`The purchase was canceled. You paid nothing.`,
   },
   notOwned: {
     icon: 'information-circle',
-    color: 'B1',
+    color: 'info',
     text: msg`We found no purchase on this store account.`,
   },
   failed: {

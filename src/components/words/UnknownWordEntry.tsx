@@ -24,7 +24,7 @@ export function UnknownWordEntry({
       </Row>
       <Notice
         icon="help-circle"
-        color="B1"
+        color="info"
         message={t`This word is not in the dictionary. It may be a name. You can still listen to it.`}
       />
     </>

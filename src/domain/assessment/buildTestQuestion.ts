@@ -14,7 +14,7 @@ const PLACEMENT_MODES: readonly QuizMode[] = ['wt', 'dw', 'blank', 'arrange', 'l
 const MAXIMUM_TILE_COUNT = 6;
 const COGNATE_SIMILARITY = 0.55;
 
-export interface TestItemRequest {
+interface TestItemRequest {
   level: Level;
   mode: QuizMode;
   usedWordIds: readonly string[];

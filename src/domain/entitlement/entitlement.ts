@@ -1,6 +1,7 @@
 import * as z from 'zod/mini';
 
 import { timestampSchema } from '../common/dates';
+import type { Article } from '../reading/article';
 import type { Level } from '../words/level';
 import type { Word } from '../words/word';
 
@@ -41,4 +42,9 @@ export function isWordLocked(word: Word, isUnlocked: boolean): boolean {
 
 export function isArticleLocked(level: Level, isUnlocked: boolean): boolean {
   return !isUnlocked && !FREE_ARTICLE_LEVELS.includes(level);
+}
+
+/** A pasted article's quiz tests words outside the free set. */
+export function isArticleQuizLocked(article: Article, isUnlocked: boolean): boolean {
+  return !isUnlocked && article.source === 'user';
 }

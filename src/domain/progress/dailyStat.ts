@@ -16,7 +16,7 @@ export interface DailyStat extends DailyCounts {
   updatedAt: string;
 }
 
-export type DailyStatsById = ReadonlyMap<string, DailyStat>;
+type DailyStatsById = ReadonlyMap<string, DailyStat>;
 export type CountsByDate = ReadonlyMap<string, DailyCounts>;
 
 export const ZERO_COUNTS: DailyCounts = {

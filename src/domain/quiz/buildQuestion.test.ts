@@ -8,7 +8,7 @@ import { buildQuestion } from './buildQuestion';
 
 const UNRELATED_ENTRIES = ['apple', 'river', 'chair'].map((headword) => createEntry(headword));
 
-function buildTestQuestion(mode, answerEntry, extraEntries = [], language = 'es') {
+function buildFixtureQuestion(mode, answerEntry, extraEntries = [], language = 'es') {
   const wordBank = createTestWordBank([answerEntry, ...UNRELATED_ENTRIES, ...extraEntries]);
   return buildQuestion(wordBank.getWord(answerEntry.id), mode, {
     wordBank,
@@ -20,13 +20,12 @@ function buildTestQuestion(mode, answerEntry, extraEntries = [], language = 'es'
 test.each([
   ['a synonym', createEntry('powder', { synonyms: ['flour'] })],
   ['a family member', createEntry('flouriness')],
-  ['another sense', createEntry('flour', { id: 'flour-noun-2', translations: {} })],
   ['a word with the same translation', createEntry('meal', { translations: { es: 'es:flour' } })],
   ['a homophone', createEntry('flower')],
   ['another part of speech', createEntry('bake', { pos: 'verb' })],
   ['a word two levels away', createEntry('gluten', { level: 'C1' })],
 ])('%s is not a distractor', (_description, entry) => {
-  const question = buildTestQuestion(
+  const question = buildFixtureQuestion(
     'listen',
     createEntry('flour', { familyIds: ['flouriness-noun'] }),
     [{ ...entry, frequencyRank: 1 }],
@@ -38,12 +37,12 @@ test.each([
   ['is missing', {}],
   ['is spelled like the headword', { es: 'Decisión' }],
 ])('all four options are definitions where the translation %s', (_description, translations) => {
-  const question = buildTestQuestion('wt', createEntry('decision', { translations }));
+  const question = buildFixtureQuestion('wt', createEntry('decision', { translations }));
   expect(question.options.filter((option) => option.startsWith('definition of'))).toHaveLength(4);
 });
 
 test('the gap covers the headword, not a longer word that contains it', () => {
-  const question = buildTestQuestion(
+  const question = buildFixtureQuestion(
     'blank',
     createEntry('art', { examples: ['Start with modern art today.', ''] }),
   );
@@ -51,7 +50,7 @@ test('the gap covers the headword, not a longer word that contains it', () => {
 });
 
 test('tiles keep the capital letter and the punctuation', () => {
-  const question = buildTestQuestion(
+  const question = buildFixtureQuestion(
     'arrange',
     createEntry('fee', { examples: ['', "Yes, the well-known fee isn't $3.50."] }),
   );
@@ -59,7 +58,7 @@ test('tiles keep the capital letter and the punctuation', () => {
 });
 
 test('the tiles differ from the answer even when the shuffle changes nothing', () => {
-  const question = buildTestQuestion('arrange', createEntry('fee'));
+  const question = buildFixtureQuestion('arrange', createEntry('fee'));
   expect(question.tiles).not.toEqual(question.answerTiles);
 });
 
@@ -68,7 +67,7 @@ test.each([
   ['a record', 'listen'],
 ])('in Listening, a heteronym with spokenText=%s gets the mode %s', (spokenText, expectedMode) => {
   const verb = createEntry('record', { pos: 'verb', ipa: 'rɪˈkɔːrd' });
-  expect(buildTestQuestion('listen', createEntry('record', { spokenText }), [verb]).mode).toBe(
+  expect(buildFixtureQuestion('listen', createEntry('record', { spokenText }), [verb]).mode).toBe(
     expectedMode,
   );
 });
@@ -89,5 +88,16 @@ test('any choice question from the bank has four different options', () => {
         expect(new Set(question.options).size).toBe(4);
       },
     ),
+  );
+});
+
+test('another sense of the headword is not a distractor', () => {
+  const otherSense = createEntry('bank', {
+    id: 'bank-noun-2',
+    frequencyRank: 1,
+    translations: { es: 'orilla' },
+  });
+  expect(buildFixtureQuestion('wt', createEntry('bank'), [otherSense]).options).not.toContain(
+    'orilla',
   );
 });

@@ -6,7 +6,7 @@ import {
 } from '../common/random';
 import { getSoundKey } from '../speaking/soundKey';
 import { listAdjacentLevels } from '../words/level';
-import { TRANSLATION_LANGUAGES, type Word } from '../words/word';
+import { TRANSLATION_LANGUAGES, type Word, type WordEntry } from '../words/word';
 import type { WordBank } from '../words/wordBank';
 import { type Choices, DISTRACTOR_COUNT } from './question';
 
@@ -16,7 +16,7 @@ export interface DistractorSource {
   random: Random;
 }
 
-function shareTranslation(first: Word, second: Word): boolean {
+function haveSharedTranslation(first: WordEntry, second: WordEntry): boolean {
   return TRANSLATION_LANGUAGES.some((language) => {
     const translation = first.translations[language];
     return translation !== undefined && translation === second.translations[language];
@@ -24,14 +24,14 @@ function shareTranslation(first: Word, second: Word): boolean {
 }
 
 /** True when one word could be accepted as the answer to a question about the other. */
-export function areRelatedWords(first: Word, second: Word): boolean {
+export function areRelatedWords(first: WordEntry, second: WordEntry): boolean {
   return (
     first.headword.toLowerCase() === second.headword.toLowerCase() ||
     first.synonyms.includes(second.headword) ||
     second.synonyms.includes(first.headword) ||
     first.synonyms.some((synonym) => second.synonyms.includes(synonym)) ||
     first.familyIds.includes(second.id) ||
-    shareTranslation(first, second)
+    haveSharedTranslation(first, second)
   );
 }
 

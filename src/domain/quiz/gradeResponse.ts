@@ -4,7 +4,11 @@ import type { Word } from '../words/word';
 import type { Question, QuizResponse } from './question';
 import { areTilesEqual } from './tiles';
 
-export const PASSING_SPEECH_SCORE = 70;
+const PASSING_SPEECH_SCORE = 70;
+
+export function isPassingSpeechScore(score: number): boolean {
+  return score >= PASSING_SPEECH_SCORE;
+}
 
 function normalizeSpelling(text: string): string {
   return convertToAmericanSpelling(createPhraseKey(text)).replaceAll(' ', '');
@@ -26,7 +30,7 @@ export function gradeResponse(question: Question, response: QuizResponse): boole
     case 'typed':
       return isAcceptedSpelling(question.word, response.text);
     case 'speaking':
-      return response.bestScore >= PASSING_SPEECH_SCORE;
+      return isPassingSpeechScore(response.bestScore);
     case 'unknown':
       return false;
   }

@@ -1,7 +1,10 @@
-import type { TextRange } from '../reading/tokenizeText';
+import type { TextRange } from '../common/textRange';
 import type { MeaningLanguage, Word } from '../words/word';
 
+/** `wt` is Word→Translation, and `dw` is Definition→Word. */
 export const QUIZ_MODES = ['wt', 'dw', 'blank', 'arrange', 'listen', 'speak'] as const;
+/** Replaces Listening or Speaking when the learner cannot use sound. */
+export const TEXT_MODE = 'wt';
 export const DISTRACTOR_COUNT = 3;
 
 export type QuizMode = (typeof QUIZ_MODES)[number];

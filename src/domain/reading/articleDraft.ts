@@ -3,7 +3,7 @@ import { countGraphemes, graphemeSegments } from 'unicode-segmenter/grapheme';
 import { INVISIBLE_CHARACTERS } from './lookupKey';
 import { splitSentences } from './splitSentences';
 
-export const MINIMUM_BODY_LENGTH = 50;
+const MINIMUM_BODY_LENGTH = 50;
 export const MAXIMUM_BODY_LENGTH = 5000;
 export const MAXIMUM_TITLE_LENGTH = 80;
 
@@ -26,8 +26,10 @@ export interface BodyMeasurement {
 export function truncateText(text: string, maximumLength: number): string {
   if (text.length <= maximumLength) return text;
   const maximumCodeUnitCount = maximumLength * MAXIMUM_CODE_UNITS_PER_CHARACTER;
+  // One more code point shows whether the character at the limit continues past it.
+  const boundedText = text.slice(0, maximumCodeUnitCount + 2);
   let characterCount = 0;
-  for (const { index, segment } of graphemeSegments(text.slice(0, maximumCodeUnitCount + 2))) {
+  for (const { index, segment } of graphemeSegments(boundedText)) {
     characterCount += 1;
     if (characterCount > maximumLength || index + segment.length > maximumCodeUnitCount)
       return text.slice(0, index);

@@ -19,7 +19,7 @@ const SENTENCE_OPENERS = createWordSet(`
   Is Are Was Were Can Could Would Please Thanks Thank Let Today Yesterday Everyone Nobody
 `);
 
-export type AbbreviationKind = 'prefix' | 'ambiguous' | 'none';
+type AbbreviationKind = 'prefix' | 'ambiguous' | 'none';
 
 /** Classifies the last word of `textBeforePeriod`. */
 export function classifyAbbreviation(textBeforePeriod: string): AbbreviationKind {

@@ -3,7 +3,7 @@ import { fullWordBank } from '../../../test/support/fullWordBank';
 import { generateBlanks } from './generateBlanks';
 
 const BODY =
-  'It is in the garden. She is at the beach. He has an umbrella now. They are on the island. We are by the window. It was for the govern-\nment.';
+  'It is in the big garden. She is at the quiet beach. He has an umbrella and a coat. They are on the green island. We are by the dirty window. It was for the new govern-\nment.';
 
 const blanks = generateBlanks(BODY, fullWordBank, createSeededRandom());
 

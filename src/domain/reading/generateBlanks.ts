@@ -1,6 +1,7 @@
 import { type Random, shuffleItems } from '../common/random';
 import { createChoices, pickDistractorLabels } from '../quiz/distractors';
 import { type Choices, DISTRACTOR_COUNT, type GapSentence } from '../quiz/question';
+import { startsWithVowelSound } from '../words/ipa';
 import { compareLevels } from '../words/level';
 import { isContentWord, type Word } from '../words/word';
 import type { WordBank } from '../words/wordBank';
@@ -63,10 +64,6 @@ function listCandidates(text: string, wordBank: WordBank, random: Random): Blank
     .map((candidate, rank) => ({ ...candidate, rank }));
 }
 
-function startsWithVowelSound(word: Word): boolean {
-  return /^[ˈˌ]?[aeiouæɑɔəɛɜɪʊʌ]/.test(word.ipa);
-}
-
 function buildBlank(
   { word, sentence }: BlankCandidate,
   wordBank: WordBank,
@@ -74,7 +71,7 @@ function buildBlank(
 ): GeneratedBlank {
   // Every option must fit an "a" or "an" before the gap.
   const getLabel = (candidate: Word): string | undefined =>
-    candidate.isMainSense && startsWithVowelSound(candidate) === startsWithVowelSound(word)
+    candidate.isMainSense && startsWithVowelSound(candidate.ipa) === startsWithVowelSound(word.ipa)
       ? candidate.headword
       : undefined;
   const labels = pickDistractorLabels(word, getLabel, { wordBank, isFreeOnly: false, random });

@@ -1,12 +1,7 @@
+import { shiftRange, type TextRange, type TextSpan } from '../common/textRange';
 import { splitParagraphs } from './splitParagraphs';
 import { splitSentences } from './splitSentences';
-import {
-  shiftRange,
-  type TextRange,
-  type TextSpan,
-  type Token,
-  tokenizeText,
-} from './tokenizeText';
+import { type Token, tokenizeText } from './tokenizeText';
 
 /** A highlight step re-renders its whole paragraph, so a longer one is split between sentences. */
 const MAXIMUM_PARAGRAPH_LENGTH = 900;

@@ -1,7 +1,8 @@
 import { getItemAt, removeDuplicates } from '../common/arrays';
+import type { TextRange } from '../common/textRange';
 import type { Word } from '../words/word';
 import type { WordBank } from '../words/wordBank';
-import { isWordToken, type TextRange, type Token, type WordToken } from './tokenizeText';
+import { isWordToken, type Token, type WordToken } from './tokenizeText';
 
 const MAXIMUM_PHRASE_WORD_COUNT = 6;
 const PHRASE_SEPARATOR = /^[\s>\u200B\u2010\u2011-]+$/;

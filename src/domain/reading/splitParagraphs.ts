@@ -1,9 +1,9 @@
+import type { TextSpan } from '../common/textRange';
 import {
   classifyAbbreviation,
   startsWithLowercase,
   startsWithSentenceOpener,
 } from './boundaryWords';
-import type { TextSpan } from './tokenizeText';
 
 /** Boundary rules read this many characters on each side, which keeps splitting linear. */
 export const CONTEXT_LENGTH = 48;

@@ -1,3 +1,4 @@
+import type { TextSpan } from '../common/textRange';
 import {
   classifyAbbreviation,
   startsWithLowercase,
@@ -5,7 +6,6 @@ import {
 } from './boundaryWords';
 import { INVISIBLE_CHARACTERS } from './lookupKey';
 import { CONTEXT_LENGTH, findParagraphBoundaries, splitAtIndexes } from './splitParagraphs';
-import type { TextSpan } from './tokenizeText';
 
 const CITATION_OR_EMOJI = '\\[\\w{1,3}\\]|[¹²³⁰-⁹\\u2600-\\u27BF\\uD800-\\uDFFF\\uFE0F\\u200D]';
 /** Final punctuation with the closing quotes, citations, emoji and whitespace after it. */

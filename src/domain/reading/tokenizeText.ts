@@ -1,14 +1,5 @@
+import { doRangesOverlap, type TextRange, type TextSpan } from '../common/textRange';
 import { APOSTROPHES, createLookupKey, HYPHENS, INVISIBLE_CHARACTERS } from './lookupKey';
-
-/** UTF-16 offsets; `endIndex` is exclusive. */
-export interface TextRange {
-  startIndex: number;
-  endIndex: number;
-}
-
-export interface TextSpan extends TextRange {
-  text: string;
-}
 
 export interface Token extends TextSpan {
   /** Null for anything but a word in Latin letters. */
@@ -63,14 +54,6 @@ export function isWordToken(token: Token): token is WordToken {
 
 export function listWordTokens(text: string): WordToken[] {
   return tokenizeText(text).filter(isWordToken);
-}
-
-export function shiftRange<Range extends TextRange>(range: Range, offset: number): Range {
-  return { ...range, startIndex: range.startIndex + offset, endIndex: range.endIndex + offset };
-}
-
-export function doRangesOverlap(first: TextRange, second: TextRange): boolean {
-  return first.startIndex < second.endIndex && second.startIndex < first.endIndex;
 }
 
 /** True for a word or number that overlaps `range`, and for a separator strictly inside it. */

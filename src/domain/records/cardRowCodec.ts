@@ -14,6 +14,7 @@ export const cardRowCodec: RowCodec<ReviewCard> = {
     return lastReviewedAt === updatedAt ? row : [...row, lastReviewedAt];
   },
 
+  // Destructuring by index avoids the iterator that an array pattern would create for every card.
   decodeRow({
     0: wordId,
     1: updatedAt,

@@ -1,6 +1,6 @@
 export type FormatProblem = 'unreadable' | 'newerVersion';
 
-export type VersionedDocument =
+type VersionedDocument =
   { problem: null; fields: Record<string, unknown> } | { problem: FormatProblem };
 
 function parseJson(text: string): unknown {

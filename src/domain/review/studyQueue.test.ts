@@ -1,4 +1,5 @@
 import { createTestCards } from '../../../test/support/cardFixtures';
+import { fullWordBank } from '../../../test/support/fullWordBank';
 import { TEST_NOW } from '../../../test/support/testTime';
 import { createEntry, createTestWordBank } from '../../../test/support/wordFixtures';
 import { listDifficultCards, selectSessionWordIds } from './studyQueue';
@@ -54,4 +55,15 @@ test('a card of a word outside the bank is never selected', () => {
 test('a mastered word is no longer difficult', () => {
   const cards = createTestCards([{ wordId: 'hard-noun', lapses: 9, intervalDays: 30 }]);
   expect(listDifficultCards({ wordBank, cards, isUnlocked: true })).toEqual([]);
+});
+
+test('of 15 due cards, a review takes the 10 most overdue', () => {
+  const wordIds = fullWordBank.listWordIds({}).slice(0, 15).toSorted();
+  const cards = createTestCards(
+    wordIds.map((wordId, index) => ({ wordId, dueAt: new Date(2026, 0, index + 1).toISOString() })),
+  );
+  const collection = { wordBank: fullWordBank, cards, isUnlocked: true };
+  expect(selectSessionWordIds(collection, { kind: 'review', filter: {} }, TEST_NOW)).toEqual(
+    wordIds.slice(0, 10),
+  );
 });

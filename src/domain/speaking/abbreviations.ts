@@ -5,7 +5,7 @@ const UNIT_BY_ABBREVIATION = {
   mm: 'millimeter',
   mi: 'mile',
   yd: 'yard',
-  kg: 'kilogram',
+
   g: 'gram',
   mg: 'milligram',
   lb: 'pound',

@@ -12,7 +12,7 @@ interface Currency {
   subunits: string[];
 }
 
-export interface Price {
+interface Price {
   currency: Currency;
   integerDigits: string;
   /** Empty where the price has no decimal point. */

@@ -19,11 +19,12 @@ function joinWords(words: readonly (string | null)[]): string {
 
 /** Diffs word by word, so that a letter of one word is never matched with another word. */
 function diffWordPairs(pairs: readonly WordPair[]): DiffCharacter[] {
-  return pairs
-    .flatMap(({ expected, recognized }) =>
-      diffCharacters(expected ? ` ${expected}` : '', recognized ? ` ${recognized}` : ''),
-    )
-    .slice(1);
+  const prefixSpace = (word: string | null): string => (word === null ? '' : ` ${word}`);
+  const diff = pairs.flatMap(({ expected, recognized }) =>
+    diffCharacters(prefixSpace(expected), prefixSpace(recognized)),
+  );
+  // The first word has no space before it.
+  return diff.slice(1);
 }
 
 /** Scores 100 × (1 − Levenshtein distance / longer length) on the normalized texts. */

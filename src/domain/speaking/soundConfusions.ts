@@ -1,4 +1,5 @@
 import { alignSequences } from '../common/alignSequences';
+import { startsWithVowelSound } from '../words/ipa';
 
 /** Each entry names the sound to practice, its phonemes, and those that often replace them. */
 const SUBSTITUTIONS = [
@@ -14,7 +15,6 @@ const SUBSTITUTIONS = [
 ] as const;
 
 const PHONEME = /tʃ|dʒ|[aeɔ]ɪ|[ao]ʊ|[^ˈˌː ]/g;
-const VOWEL = /[aeiouæɑɔəɛɜɪʊʌ]/;
 
 export type SoundConfusion = (typeof SUBSTITUTIONS)[number]['confusion'] | 'finalConsonant';
 
@@ -31,7 +31,7 @@ export function findSoundConfusion(
   if (!difference || otherDifferences.length > 0) return null;
 
   if (difference.operation === 'delete') {
-    return difference === steps.at(-1) && !VOWEL.test(difference.expected)
+    return difference === steps.at(-1) && !startsWithVowelSound(difference.expected)
       ? 'finalConsonant'
       : null;
   }

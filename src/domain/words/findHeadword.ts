@@ -1,5 +1,6 @@
+import type { TextRange } from '../common/textRange';
 import { createPhraseKey } from '../reading/lookupKey';
-import { listWordTokens, type TextRange } from '../reading/tokenizeText';
+import { listWordTokens } from '../reading/tokenizeText';
 import type { WordEntry } from './word';
 
 /** Finds each occurrence of `phrase` in `text` as whole words, ignoring case. */

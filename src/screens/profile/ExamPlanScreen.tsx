@@ -93,12 +93,12 @@ export function ExamPlanScreen({ navigation }: RootScreenProps<'ExamPlan'>): Rea
         />
       </RowGroup>
       {progress.status === 'expired' && (
-        <Notice icon="calendar" color="C2" message={t`Choose a date after today.`} />
+        <Notice icon="calendar" color="warning" message={t`Choose a date after today.`} />
       )}
       {isActive && progress.wordsPerDay > DEMANDING_WORDS_PER_DAY && (
         <Notice
           icon="speedometer"
-          color="C2"
+          color="warning"
           message={t`That is a lot for one day. Try a later date or a smaller target.`}
         />
       )}

@@ -79,7 +79,7 @@ export function ProfileTabScreen({ navigation }: TabScreenProps<'Profile'>): Rea
       {results.length === 0 ? (
         <Notice
           icon="ribbon"
-          color="B1"
+          color="info"
           message={t`Take a test, and your result will appear here.`}
         />
       ) : (

@@ -80,7 +80,7 @@ export function TestResultScreen({
           <LevelScoreRow key={score.level} score={score} />
         ))}
       </Card>
-      <Notice icon="information-circle" color="B1" message={t(EXPLANATIONS[kind])} />
+      <Notice icon="information-circle" color="info" message={t(EXPLANATIONS[kind])} />
     </ScrollScreen>
   );
 }

@@ -24,6 +24,7 @@ export function ChoiceCard({
   response,
   feedback,
   headerAction,
+  isNewWord = false,
   onRespond,
   onSkipAudio,
 }: QuestionCardProps<ChoiceQuestion>): ReactElement {
@@ -63,7 +64,7 @@ export function ChoiceCard({
     >
       <ChoicePrompt
         question={question}
-        isNewWord={headerAction !== undefined}
+        isNewWord={isNewWord}
         isAnswered={isAnswered}
         playback={playback}
       />

@@ -42,6 +42,7 @@ export function SessionScreen({ navigation, route }: RootScreenProps<'Session'>)
       <QuestionCard
         key={`${questionIndex}/${question.mode}`}
         showsHints
+        isNewWord={isNewWord}
         question={question}
         response={answer?.response ?? undefined}
         feedback={

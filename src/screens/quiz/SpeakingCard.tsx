@@ -10,7 +10,7 @@ import { Recorder } from '../../components/speaking/Recorder';
 import { SentencePrompt } from '../../components/speaking/SentencePrompt';
 import { SpeakingBlocked } from '../../components/speaking/SpeakingBlocked';
 import { SpeechResult } from '../../components/speaking/SpeechResult';
-import { PASSING_SPEECH_SCORE } from '../../domain/quiz/gradeResponse';
+import { isPassingSpeechScore } from '../../domain/quiz/gradeResponse';
 import type { SpeakingQuestion } from '../../domain/quiz/question';
 import { assessSpeech, type SpeechAssessment } from '../../domain/speaking/assessSpeech';
 import { isBlockedStatus } from '../../domain/speaking/speakingStatus';
@@ -37,7 +37,7 @@ export function SpeakingCard({
     const newAssessment = assessSpeech(question.sentence, recognized, wordBank);
     const { target, score } = newAssessment;
     actions.recordSpeakingAttempt({ target, recognized, score });
-    services.device.playAnswerHaptic(score >= PASSING_SPEECH_SCORE);
+    services.device.playAnswerHaptic(isPassingSpeechScore(score));
     setAssessment(newAssessment);
     setBestScore((previousScore) => Math.max(previousScore ?? 0, score));
   });
@@ -104,7 +104,7 @@ export function SpeakingCard({
     <Footer>
       <Recorder
         status={recording.status}
-        levels={recording.levels}
+        volumes={recording.volumes}
         onStart={() => void recording.startRecording()}
         onStop={recording.stopRecording}
       />

@@ -12,5 +12,6 @@ export interface QuestionCardProps<CardQuestion extends Question = Question> {
   feedback?: ReactElement;
   /** "I already know this", which only a new word of a session has. */
   headerAction?: ReactElement;
+  isNewWord?: boolean;
   showsHints?: boolean;
 }

@@ -45,7 +45,7 @@ export function ArticleQuizScreen({
       <PlainScreen>
         <StatusMessage
           icon="document-text"
-          color="C2"
+          color="warning"
           title={t`No quiz for this text`}
           message={t`A quiz needs English sentences with words from the dictionary.`}
         >
@@ -89,7 +89,7 @@ export function ArticleQuizScreen({
       {questionIndex === 0 && questionCount < ARTICLE_QUESTION_COUNT && (
         <Notice
           icon="information-circle"
-          color="B1"
+          color="info"
           message={t`${plural(questionCount, { one: 'This text has enough words for only # question.', other: 'This text has enough words for only # questions.' })}`}
         />
       )}

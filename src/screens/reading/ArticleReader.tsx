@@ -11,6 +11,7 @@ import { SpeedChip } from '../../components/core/SpeedChip';
 import { Row } from '../../components/core/Stack';
 import { ArticleHeading } from '../../components/reading/ArticleHeading';
 import { ArticleText } from '../../components/reading/ArticleText';
+import { isArticleQuizLocked } from '../../domain/entitlement/entitlement';
 import type { Article } from '../../domain/reading/article';
 import type { Paragraph } from '../../domain/reading/layOutArticle';
 import { type LookupResult, lookUpToken } from '../../domain/reading/lookUpToken';
@@ -27,8 +28,7 @@ export function ArticleReader({ article }: { article: Article }): ReactElement {
   const navigation = useNavigation<RootNavigation>();
   const { wordBank, library } = useAppStores();
   const isCurated = article.source === 'curated';
-  // A pasted article's quiz tests words outside the free set.
-  const isQuizLocked = !useIsUnlocked() && !isCurated;
+  const isQuizLocked = isArticleQuizLocked(article, useIsUnlocked());
   const { text, paragraphs, learningKeys } = useArticleText(article);
   const playback = useArticlePlayback(text, isCurated);
   const { isPlaying, setIsPlaying } = playback;

@@ -17,7 +17,7 @@ export function ReaderScreen({ navigation, route }: RootScreenProps<'Reader'>): 
     <PlainScreen>
       <StatusMessage
         icon="trash"
-        color="C2"
+        color="warning"
         title={t`Article deleted`}
         message={t`This article is no longer in your library.`}
       >

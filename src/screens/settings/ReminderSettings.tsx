@@ -42,11 +42,11 @@ export function ReminderSettings(): ReactElement {
       {isBlocked && (
         <Notice
           icon="notifications-off"
-          color="C2"
+          color="warning"
           message={t`Notifications are off for Wordstair. Allow them to get reminders.`}
         >
           <TextButton
-            color="C2"
+            color="warning"
             label={t`Open Settings`}
             onPress={() => services.device.openSystemSettings()}
           />

@@ -15,7 +15,6 @@ import { radii, spacing, useColors } from '../../theme';
 
 type StorageProblem = FormatProblem | 'unsaved';
 
-const RETRY_INTERVAL_MS = 5000;
 const PROBLEM_MESSAGES: Labels<StorageProblem> = {
   unsaved: msg`Your latest progress is not saved yet. Free some space on your phone. We will keep trying.`,
   unreadable: msg`Some saved progress could not be read. We kept it as it is, and the rest is safe.`,
@@ -35,14 +34,10 @@ export function StorageWarning(): ReactElement | null {
     problem && problem !== dismissedProblem ? t(PROBLEM_MESSAGES[problem]) : undefined;
   useAnnouncement(message);
 
+  // Once a failed write has succeeded, the next failure is shown again.
   useEffect(() => {
-    if (!hasUnsavedChanges) return;
-    const timer = setInterval(() => records.retryUnsavedChanges(), RETRY_INTERVAL_MS);
-    return () => {
-      clearInterval(timer);
-      setDismissedProblem(null);
-    };
-  }, [records, hasUnsavedChanges]);
+    if (hasUnsavedChanges) return () => setDismissedProblem(null);
+  }, [hasUnsavedChanges]);
 
   if (message === undefined) return null;
   return (

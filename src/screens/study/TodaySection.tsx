@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 
 import { StudyNotice } from '../../components/study/StudyNotice';
 import { TodayCard } from '../../components/study/TodayCard';
-import { calculateReviewShare } from '../../domain/progress/reviewShare';
+import { calculateReviewQuota } from '../../domain/progress/reviewQuota';
 import type { StudyFilter, StudyOverview } from '../../domain/review/studyQueue';
 import { useActivity } from '../../hooks/useActivity';
 import { useIsUnlocked, useSetting } from '../../hooks/useRecords';
@@ -22,7 +22,7 @@ export function TodaySection({ overview, filter, onClearFilter }: TodaySectionPr
   const dailyGoal = useSetting('dailyGoal');
   const mode = useSetting('quizMode');
   const { dueCount, newCount } = overview;
-  const reviewShare = calculateReviewShare({
+  const reviewQuota = calculateReviewQuota({
     dueCount,
     reviewedTodayCount: todayCounts.reviews,
     dailyGoal,
@@ -33,7 +33,7 @@ export function TodaySection({ overview, filter, onClearFilter }: TodaySectionPr
       learnedCount={todayCounts.newWords}
       dailyGoal={dailyGoal}
       dueCount={dueCount}
-      reviewShare={reviewShare}
+      reviewQuota={reviewQuota}
       newCount={newCount}
       onReview={() => navigation.navigate('Session', { source: { kind: 'review', filter }, mode })}
       onLearn={() => navigation.navigate('Session', { source: { kind: 'learn', filter }, mode })}
@@ -43,7 +43,7 @@ export function TodaySection({ overview, filter, onClearFilter }: TodaySectionPr
           isUnlocked={isUnlocked}
           hasStudied={studyDates.length > 0}
           isGoalReached={todayCounts.newWords >= dailyGoal}
-          isReviewShareDone={reviewShare === 0}
+          isReviewQuotaDone={reviewQuota === 0}
           onClearFilter={onClearFilter}
           onUnlock={() => navigation.navigate('Unlock')}
         />

@@ -1,4 +1,4 @@
-import { calculateReviewShare } from './reviewShare';
+import { calculateReviewQuota } from './reviewQuota';
 
 test.each([
   { dueCount: 50, reviewedTodayCount: 0, dailyGoal: 10, expected: null },
@@ -9,6 +9,6 @@ test.each([
 ])(
   '$dueCount due after $reviewedTodayCount reviews with a goal of $dailyGoal gives $expected',
   ({ expected, ...load }) => {
-    expect(calculateReviewShare(load)).toBe(expected);
+    expect(calculateReviewQuota(load)).toBe(expected);
   },
 );

@@ -10,7 +10,7 @@ interface ReviewLoad {
 }
 
 /** Returns how many of the due reviews remain for today, or null when all of them fit the day. */
-export function calculateReviewShare({
+export function calculateReviewQuota({
   dueCount,
   reviewedTodayCount,
   dailyGoal,
