@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useMemo } from 'react';
 
 import { toggleItem } from '../domain/common/arrays';
 import type { StudyFilter } from '../domain/review/studyQueue';
@@ -18,7 +18,7 @@ export function useStudyFilter(): StudyFilterControls {
   const { actions } = useAppStores();
   const studyLevel = useSetting('studyLevel');
   const list = useSetting('filter');
-  const [selection, setSelection] = useState<{ studyLevel: Level; levels: readonly Level[] }>();
+  const selection = useSetting('levelSelection');
   const filter = useMemo(
     () => ({
       list,
@@ -27,16 +27,17 @@ export function useStudyFilter(): StudyFilterControls {
     [list, selection, studyLevel],
   );
 
+  function selectLevels(selectedLevels: readonly Level[]): void {
+    const levels = LEVELS.filter((level) => selectedLevels.includes(level));
+    if (levels.length > 0) actions.updateSetting('levelSelection', { studyLevel, levels });
+  }
+
   return {
     filter,
     setFilter(nextFilter) {
-      setSelection({ studyLevel, levels: nextFilter.levels });
+      selectLevels(nextFilter.levels);
       actions.updateSetting('filter', nextFilter.list);
     },
-    toggleLevel(toggledLevel) {
-      const levels = toggleItem(filter.levels, toggledLevel);
-      if (levels.length > 0)
-        setSelection({ studyLevel, levels: LEVELS.filter((level) => levels.includes(level)) });
-    },
+    toggleLevel: (level) => selectLevels(toggleItem(filter.levels, level)),
   };
 }

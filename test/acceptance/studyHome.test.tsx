@@ -2,7 +2,13 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { addDays } from 'date-fns/addDays';
 
 import { MS_PER_DAY, MS_PER_MINUTE } from '../../src/domain/common/dates';
-import { advanceTime, launchApp, pressControls, returnToForeground } from '../support/appDriver';
+import {
+  advanceTime,
+  launchApp,
+  pressControls,
+  restartApp,
+  returnToForeground,
+} from '../support/appDriver';
 import { createTestCard } from '../support/cardFixtures';
 import { fullWordBank } from '../support/fullWordBank';
 import { answerCards } from '../support/quizDriver';
@@ -111,9 +117,28 @@ describe('with an exam plan for Core 3000 in 100 days', () => {
     expect(screen.getByText('On track · 30 words a day')).toBeOnTheScreen();
   });
 
+  test('the daily goal can follow the plan', async () => {
+    await pressControls(/^Exam plan,/, 'Set my goal to 30', 'Back');
+    expect(screen.getByLabelText('Daily goal: 0 of 30 new words')).toBeOnTheScreen();
+  });
+
+  test('a plan that is behind can restart from today', async () => {
+    jest.setSystemTime(addDays(TEST_NOW, 25));
+    await returnToForeground(services);
+    await pressControls(/^Exam plan,/, 'Restart from today', 'Back');
+    expect(screen.getByText('On track · 40 words a day')).toBeOnTheScreen();
+  });
+
   test('days without study put the learner behind', async () => {
     jest.setSystemTime(addDays(TEST_NOW, 25));
     await returnToForeground(services);
     expect(screen.getByText('Behind plan · 40 words a day')).toBeOnTheScreen();
   });
+});
+
+test('the selected levels survive a restart', async () => {
+  const services = await launchApp();
+  await pressControls('B2');
+  await restartApp(services);
+  expect(screen.getByRole('checkbox', { name: 'B2' })).toBeChecked();
 });

@@ -56,6 +56,7 @@ export function ThemedText({
 
   return (
     <Text
+      lineBreakStrategyIOS="hangul-word"
       maxFontSizeMultiplier={MAXIMUM_SCALES[size]}
       {...textProps}
       style={[

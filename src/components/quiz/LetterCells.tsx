@@ -10,7 +10,7 @@ const MAXIMUM_ANSWER_LENGTH = 40;
 
 interface LetterCellsProps {
   value: string;
-  /** Sets the number of cells and the hint in the first. A longer spelling adds cells. */
+  /** Sets the number of cells. A longer spelling adds cells. */
   expectedText: string;
   onChange: (value: string) => void;
   onSubmit: () => void;
@@ -41,12 +41,8 @@ export function LetterCells({
               },
             ]}
           >
-            <ThemedText
-              size="heading"
-              weight={value === '' ? 'regular' : 'semibold'}
-              color={value === '' ? 'textMuted' : 'text'}
-            >
-              {letters[index] ?? (index === 0 ? firstLetter : ' ')}
+            <ThemedText size="heading" weight="semibold">
+              {letters[index] ?? ' '}
             </ThemedText>
           </View>
         ))}

@@ -6,6 +6,7 @@ import { gradeResponse } from '../../domain/quiz/gradeResponse';
 import type { QuizResponse, TypedQuestion } from '../../domain/quiz/question';
 import { foldText } from '../../domain/reading/lookupKey';
 import { getDistinctTranslation, type MeaningLanguage } from '../../domain/words/word';
+import { joinDetails } from '../../i18n/joinDetails';
 import { Caption } from '../core/Caption';
 import { Card } from '../core/Card';
 import { CharacterDiff } from '../core/CharacterDiff';
@@ -51,7 +52,10 @@ export function TypedAnswer({
       <Notice
         icon="bulb"
         color="info"
-        message={getDistinctTranslation(word, language) ?? word.definition}
+        message={joinDetails(
+          `${word.headword.charAt(0)}…`,
+          getDistinctTranslation(word, language) ?? word.definition,
+        )}
       />
       <Column
         onLayout={({ nativeEvent: { layout } }) => setInputBottomOffset(layout.y + layout.height)}

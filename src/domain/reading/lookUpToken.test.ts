@@ -18,6 +18,8 @@ test.each([
   ['‘We won’t sing’', 'won', 'will'],
   ['‘We won’t sing’', 'sing', 'sing'],
   ["you shouldn't've", 'should', 'should'],
+  ["I don't care", 'don', 'not'],
+  ["I can't go", 'can', 'can'],
   ['thats it', 'thats', 'that'],
   ['I learnt it', 'learnt', 'learn'],
   ['i dont care', 'dont', 'do'],

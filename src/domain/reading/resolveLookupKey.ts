@@ -24,14 +24,13 @@ export function resolveLookupKey(
   }
 
   const exactWordIds = findExact(lookupKey);
-  if (exactWordIds.length > 0) return exactWordIds;
+  if (exactWordIds.length > 0 && !lookupKey.endsWith("n't")) return exactWordIds;
   if (lookupKey.endsWith("'s")) return resolveParts([lookupKey.replaceAll(/'s\b/g, '')]);
 
   const isPhrase = lookupKey.includes(' ');
   const [expansion] = isPhrase
     ? []
     : expandContraction(lookupKey.replace(MISSING_APOSTROPHE, "$1'$2"));
-  return expansion === undefined
-    ? findExact(convertToAmericanSpelling(lookupKey))
-    : removeDuplicates(expansion.split(' ').flatMap(findExact));
+  if (expansion === undefined) return findExact(convertToAmericanSpelling(lookupKey));
+  return removeDuplicates([...exactWordIds, ...expansion.split(' ').flatMap(findExact)]);
 }

@@ -2,7 +2,7 @@ import { createTestCards } from '../../../test/support/cardFixtures';
 import { fullWordBank } from '../../../test/support/fullWordBank';
 import { TEST_NOW } from '../../../test/support/testTime';
 import { createEntry, createTestWordBank } from '../../../test/support/wordFixtures';
-import { listDifficultCards, selectSessionWordIds } from './studyQueue';
+import { listDifficultCards, selectPracticeWordIds, selectSessionWordIds } from './studyQueue';
 
 const wordBank = createTestWordBank([
   createEntry('rare', { frequencyRank: 30, freeTier: true }),
@@ -66,4 +66,12 @@ test('of 15 due cards, a review takes the 10 most overdue', () => {
   expect(selectSessionWordIds(collection, { kind: 'review', filter: {} }, TEST_NOW)).toEqual(
     wordIds.slice(0, 10),
   );
+});
+
+test('a difficult word that was answered today is practiced last', () => {
+  const cards = [
+    { wordId: 'hard-noun', lastReviewedAt: TEST_NOW.toISOString() },
+    { wordId: 'easy-noun', lastReviewedAt: '2027-01-01T00:00:00.000Z' },
+  ];
+  expect(selectPracticeWordIds(cards, TEST_NOW)).toEqual(['easy-noun', 'hard-noun']);
 });

@@ -1,3 +1,5 @@
+import { startOfDay } from 'date-fns/startOfDay';
+
 import { compareStrings } from '../common/arrays';
 import type { Level } from '../words/level';
 import type { WordList } from '../words/word';
@@ -73,6 +75,17 @@ export function listDifficultCards(collection: CardCollection): ReviewCard[] {
   return listAvailableCards(collection)
     .filter((card) => card.lapses > 0 && card.state !== 'mastered')
     .sort((first, second) => second.lapses - first.lapses);
+}
+
+/** Takes words not yet answered today first, so that each practice moves down the list. */
+export function selectPracticeWordIds(difficultCards: readonly ReviewCard[], now: Date): string[] {
+  const dayStart = startOfDay(now).toISOString();
+  const getSortKey = ({ lastReviewedAt }: ReviewCard): string =>
+    lastReviewedAt && lastReviewedAt >= dayStart ? lastReviewedAt : '';
+  return [...difficultCards]
+    .sort((first, second) => compareStrings(getSortKey(first), getSortKey(second)))
+    .slice(0, SESSION_CARD_COUNT)
+    .map((card) => card.wordId);
 }
 
 export function selectSessionWordIds(

@@ -17,6 +17,10 @@ const settingsSchema = z.object({
   reminderOn: z.boolean(),
   reminderTime: z.iso.time({ precision: z.TimePrecision.Minute }),
   studyLevel: z.enum(LEVELS),
+  /** The level chips, with the study level at which they were chosen. */
+  levelSelection: z.nullable(
+    z.object({ studyLevel: z.enum(LEVELS), levels: z.array(z.enum(LEVELS)) }),
+  ),
   filter: z.enum(WORD_LISTS),
   quizMode: z.enum(QUIZ_MODES),
   dailyGoal: z.int().check(z.positive()),
@@ -42,6 +46,7 @@ const DEFAULT_SETTINGS: Settings = {
   reminderOn: false,
   reminderTime: '19:00',
   studyLevel: 'A1',
+  levelSelection: null,
   filter: 'all',
   quizMode: 'wt',
   dailyGoal: 10,

@@ -120,6 +120,7 @@ test.each(['', '...', '%'])(
 test.each([
   ['a replaced letter', 'eat rice', 'eat lice', 'wrong', 'r'],
   ['a missing word', 'a slight improvement', 'a slight', 'miss', ' improvement'],
+  ['an unrelated word', 'she wrote', 'she daughter', 'wrong', 'wrote'],
   ['extra speech', 'go', 'go now', 'wrong', ' now'],
   ['a homophone', "Don't add flour.", 'dont add flower', 'match', "don't add flour"],
 ])('the diff marks %s', (_description, target, recognized, status, expectedText) => {

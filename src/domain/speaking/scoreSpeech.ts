@@ -2,6 +2,7 @@ import { calculateSimilarity } from '../common/alignSequences';
 import { type DiffCharacter, diffCharacters } from '../common/diffCharacters';
 import { pairSpokenWords, type WordPair } from './pairSpokenWords';
 
+const MINIMUM_RELATED_SIMILARITY = 0.4;
 const LETTER_OR_DIGIT = /[\p{L}\p{N}]/u;
 
 export interface SpeechScore {
@@ -17,14 +18,29 @@ function joinWords(words: readonly (string | null)[]): string {
     .replaceAll("'", '');
 }
 
+function prefixSpace(word: string | null): string {
+  return word === null ? '' : ` ${word}`;
+}
+
+/** An unrelated word makes the whole expected word wrong; its letters would only garble it. */
+function diffWordPair({ expected, recognized }: WordPair): DiffCharacter[] {
+  if (
+    expected &&
+    recognized &&
+    calculateSimilarity(expected, recognized) < MINIMUM_RELATED_SIMILARITY
+  ) {
+    return Array.from(prefixSpace(expected), (char) => ({
+      char,
+      status: char === ' ' ? 'match' : 'wrong',
+    }));
+  }
+  return diffCharacters(prefixSpace(expected), prefixSpace(recognized));
+}
+
 /** Diffs word by word, so that a letter of one word is never matched with another word. */
 function diffWordPairs(pairs: readonly WordPair[]): DiffCharacter[] {
-  const prefixSpace = (word: string | null): string => (word === null ? '' : ` ${word}`);
-  const diff = pairs.flatMap(({ expected, recognized }) =>
-    diffCharacters(prefixSpace(expected), prefixSpace(recognized)),
-  );
   // The first word has no space before it.
-  return diff.slice(1);
+  return pairs.flatMap(diffWordPair).slice(1);
 }
 
 /** Scores 100 × (1 − Levenshtein distance / longer length) on the normalized texts. */

@@ -9,6 +9,7 @@ import { RowGroup } from '../../components/core/RowGroup';
 import { ScrollScreen } from '../../components/core/ScrollScreen';
 import { SectionHeading } from '../../components/core/SectionHeading';
 import { TextButton } from '../../components/core/TextButton';
+import { ExamPlanAdvice } from '../../components/profile/ExamPlanAdvice';
 import { ExamProgressCard } from '../../components/profile/ExamProgressCard';
 import { ExamTargetPicker } from '../../components/profile/ExamTargetPicker';
 import { addCalendarDays, formatLocalDate, parseLocalDate } from '../../domain/common/dates';
@@ -25,7 +26,6 @@ import type { RootScreenProps } from '../../navigation/routeTypes';
 import { DateTimeRow } from '../settings/DateTimeRow';
 
 const DEFAULT_PLAN_DAY_COUNT = 90;
-const DEMANDING_WORDS_PER_DAY = 50;
 
 export function ExamPlanScreen({ navigation }: RootScreenProps<'ExamPlan'>): ReactElement {
   const { t } = useLingui();
@@ -33,6 +33,7 @@ export function ExamPlanScreen({ navigation }: RootScreenProps<'ExamPlan'>): Rea
   const context = useExamContext();
   const savedPlan = useSetting('examPlan');
   const studyLevel = useSetting('studyLevel');
+  const dailyGoal = useSetting('dailyGoal');
   const mode = useSetting('quizMode');
   const isUnlocked = useIsUnlocked();
   const [target, setTarget] = useState(savedPlan?.target ?? studyLevel);
@@ -92,16 +93,13 @@ export function ExamPlanScreen({ navigation }: RootScreenProps<'ExamPlan'>): Rea
           onChange={(date) => setExamDate(formatLocalDate(date))}
         />
       </RowGroup>
-      {progress.status === 'expired' && (
-        <Notice icon="calendar" color="warning" message={t`Choose a date after today.`} />
-      )}
-      {isActive && progress.wordsPerDay > DEMANDING_WORDS_PER_DAY && (
-        <Notice
-          icon="speedometer"
-          color="warning"
-          message={t`That is a lot for one day. Try a later date or a smaller target.`}
-        />
-      )}
+      <ExamPlanAdvice
+        progress={progress}
+        isSaved={isSaved}
+        dailyGoal={dailyGoal}
+        onRestart={() => actions.updateSetting('examPlan', createExamPlan(plan, context))}
+        onSetDailyGoal={(wordCount) => actions.updateSetting('dailyGoal', wordCount)}
+      />
       {!isUnlocked && (
         <Notice icon="lock-closed" color="B2" message={t`Most of these words are locked.`}>
           <TextButton

@@ -6,6 +6,7 @@ import { IconTile } from '../../components/core/IconTile';
 import { RowGroup } from '../../components/core/RowGroup';
 import { SelectRow } from '../../components/settings/SelectRow';
 import { SwitchRow } from '../../components/settings/SwitchRow';
+import { removeDuplicates } from '../../domain/common/arrays';
 import { LEVELS } from '../../domain/words/level';
 import { useAppStores } from '../../hooks/useAppStores';
 import { useSetting } from '../../hooks/useRecords';
@@ -19,6 +20,10 @@ export function StudySettings(): ReactElement {
   const { actions } = useAppStores();
   const studyLevel = useSetting('studyLevel');
   const dailyGoal = useSetting('dailyGoal');
+  // An exam plan can set a goal outside the usual ones.
+  const goals = removeDuplicates([...DAILY_GOALS, dailyGoal]).sort(
+    (first, second) => first - second,
+  );
   const typedAnswers = useSetting('typedAnswers');
   return (
     <RowGroup>
@@ -32,7 +37,7 @@ export function StudySettings(): ReactElement {
       <SelectRow
         title={t`Daily goal`}
         leading={<IconTile icon="trophy" color="C2" />}
-        options={DAILY_GOALS.map((wordCount) => ({
+        options={goals.map((wordCount) => ({
           value: wordCount,
           label: t`${plural(wordCount, { one: '# new word', other: '# new words' })}`,
         }))}

@@ -18,7 +18,7 @@ interface TodaySectionProps {
 export function TodaySection({ overview, filter, onClearFilter }: TodaySectionProps): ReactElement {
   const navigation = useNavigation<RootNavigation>();
   const isUnlocked = useIsUnlocked();
-  const { todayCounts, studyDates } = useActivity();
+  const { todayCounts, countsByDate } = useActivity();
   const dailyGoal = useSetting('dailyGoal');
   const mode = useSetting('quizMode');
   const { dueCount, newCount } = overview;
@@ -41,7 +41,7 @@ export function TodaySection({ overview, filter, onClearFilter }: TodaySectionPr
         <StudyNotice
           overview={overview}
           isUnlocked={isUnlocked}
-          hasStudied={studyDates.length > 0}
+          hasStudied={[...countsByDate.values()].some(({ newWords }) => newWords > 0)}
           isGoalReached={todayCounts.newWords >= dailyGoal}
           isReviewQuotaDone={reviewQuota === 0}
           onClearFilter={onClearFilter}

@@ -11,7 +11,8 @@ import { GradientHeader } from '../../components/core/GradientHeader';
 import { Column } from '../../components/core/Stack';
 import { StatusMessage } from '../../components/core/StatusMessage';
 import type { ReviewCard } from '../../domain/review/reviewCard';
-import { listDifficultCards, SESSION_CARD_COUNT } from '../../domain/review/studyQueue';
+import { listDifficultCards, selectPracticeWordIds } from '../../domain/review/studyQueue';
+import { useNow } from '../../hooks/useNow';
 import { useCardCollection, useSetting } from '../../hooks/useRecords';
 import type { RootScreenProps } from '../../navigation/routeTypes';
 import { spacing } from '../../theme';
@@ -24,7 +25,7 @@ export function DifficultWordsScreen({
   const collection = useCardCollection();
   const mode = useSetting('quizMode');
   const cards = useMemo(() => listDifficultCards(collection), [collection]);
-  const wordIds = cards.slice(0, SESSION_CARD_COUNT).map((card) => card.wordId);
+  const wordIds = selectPracticeWordIds(cards, useNow());
   const wordCount = wordIds.length;
 
   function renderCard({ wordId, lapses }: ReviewCard): ReactElement {
