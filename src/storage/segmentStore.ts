@@ -1,4 +1,5 @@
 import { groupItems } from '../domain/common/arrays';
+import { memoizeByKey } from '../domain/common/memoize';
 import type { FormatProblem } from '../domain/records/versionedJson';
 import type { KeyValueStore } from '../services/keyValueStore';
 import { applyMutations, type Mutation } from './mutation';
@@ -33,11 +34,17 @@ export async function openSegmentStore(
   keyValueStore: KeyValueStore,
   reportProblem: (problem: FormatProblem) => void,
 ): Promise<SegmentStore> {
-  const keys = new Set(await keyValueStore.getAllKeys());
+  const initialKeys = await keyValueStore.getAllKeys();
+  // Keys are grouped by table, so that reading one table does not scan the keys of the history.
+  const getKeysByTablePrefix = memoizeByKey(
+    (tablePrefix: string) => new Set(initialKeys.filter((key) => key.startsWith(tablePrefix))),
+  );
+  const getTableKeys = (keyPrefix: string): Set<string> =>
+    getKeysByTablePrefix(keyPrefix.slice(0, keyPrefix.indexOf('/') + 1));
   // The app has not seen the rows of these keys, so it must not replace them, even if a later read works.
   const unreadableKeys = new Set<string>();
   const listKeys = (keyPrefix: string): string[] =>
-    [...keys].filter((key) => key.startsWith(keyPrefix)).sort();
+    [...getTableKeys(keyPrefix)].filter((key) => key.startsWith(keyPrefix)).sort();
 
   /** Resolves to null for a value that must be kept as it is. */
   async function readSegment(key: string): Promise<StoredRow[] | null> {
@@ -57,13 +64,13 @@ export async function openSegmentStore(
     if (rows.length === 0) {
       const key = createSegmentKey(partitionPrefix, firstSegmentIndex);
       await keyValueStore.removeItem(key);
-      keys.delete(key);
+      getTableKeys(key).delete(key);
     }
     // Later segments come first, so a row that moves to one is never absent from both.
     for (const [offset, { text }] of [...serializeRows(rows).entries()].reverse()) {
       const key = createSegmentKey(partitionPrefix, firstSegmentIndex + offset);
       await keyValueStore.setItem(key, text);
-      keys.add(key);
+      getTableKeys(key).add(key);
     }
   }
 
