@@ -1,12 +1,13 @@
 import { useLingui } from '@lingui/react/macro';
 import type { ReactElement } from 'react';
-import { StyleSheet, TextInput, View } from 'react-native';
+import { StyleSheet, TextInput, useWindowDimensions, View } from 'react-native';
 
-import { radii, sizes, useColors } from '../../theme';
+import { radii, sizes, spacing, useColors } from '../../theme';
 import { Row } from '../core/Stack';
 import { ThemedText } from '../core/ThemedText';
 
 const MAXIMUM_ANSWER_LENGTH = 40;
+const CELL_WIDTH = 28;
 
 interface LetterCellsProps {
   value: string;
@@ -14,6 +15,13 @@ interface LetterCellsProps {
   expectedText: string;
   onChange: (value: string) => void;
   onSubmit: () => void;
+}
+
+/** Spreads the cells evenly over the fewest rows that fit, so that no cell wraps alone. */
+function calculateRowWidth(cellCount: number, cellWidth: number, availableWidth: number): number {
+  const columnWidth = cellWidth + spacing.xs;
+  const rowCount = Math.ceil(cellCount / Math.floor(availableWidth / columnWidth));
+  return Math.ceil(cellCount / rowCount) * columnWidth;
 }
 
 /** One cell per letter, under an invisible text input that takes the touches and the keys. */
@@ -27,15 +35,26 @@ export function LetterCells({
   const colors = useColors();
   const letters = Array.from(value);
   const firstLetter = expectedText.charAt(0);
+  const cellCount = Math.max(letters.length, expectedText.length);
+  const { width: windowWidth, fontScale } = useWindowDimensions();
+  const cellWidth = Math.round(CELL_WIDTH * fontScale);
+  const rowWidth = calculateRowWidth(cellCount, cellWidth, windowWidth - 2 * spacing.lg);
   return (
     <View>
-      <Row aria-hidden gap="xs" isWrapping justify="center">
-        {Array.from({ length: Math.max(letters.length, expectedText.length) }, (_, index) => (
+      <Row
+        aria-hidden
+        gap="xs"
+        isWrapping
+        justify="center"
+        style={[styles.cells, { maxWidth: rowWidth }]}
+      >
+        {Array.from({ length: cellCount }, (_, index) => (
           <View
             key={index}
             style={[
               styles.cell,
               {
+                width: cellWidth,
                 backgroundColor: colors.surface,
                 borderColor: index === letters.length ? colors.primary : colors.border,
               },
@@ -68,8 +87,8 @@ export function LetterCells({
 }
 
 const styles = StyleSheet.create({
+  cells: { alignSelf: 'center' },
   cell: {
-    minWidth: 30,
     minHeight: sizes.touchTarget,
     alignItems: 'center',
     justifyContent: 'center',
